@@ -1,0 +1,49 @@
+/**
+ * A task queue that delivers only when a test asks, so tests can reorder, repeat and drop
+ * deliveries. Like Cloud Tasks, it ignores repeated keys and retries up to `maxAttempts`.
+ */
+export function createInMemoryTaskQueue(getContext, taskHandlers) {
+  const seenKeys = new Set();
+  const pendingTasks = [];
+  const deliveredTasks = [];
+
+  async function deliverTask(entry, attempt = { isFinal: false }) {
+    const handler = taskHandlers.find(({ task }) => task.name === entry.name);
+    if (!handler) throw new Error(`No handler is registered for task ${entry.name}`);
+    await handler.handle(getContext(), entry.payload, attempt);
+  }
+
+  async function runNextTask() {
+    const entry = pendingTasks.shift();
+    deliveredTasks.push(entry);
+    for (let attemptNumber = 1; ; attemptNumber += 1) {
+      const isFinal = attemptNumber === entry.maxAttempts;
+      try {
+        return await deliverTask(entry, { isFinal });
+      } catch (error) {
+        if (isFinal) throw error;
+      }
+    }
+  }
+
+  return {
+    pendingTasks,
+    deliveredTasks,
+    deliverTask,
+    runNextTask,
+    async enqueueTask(task, payload, deduplicationKey) {
+      const key = `${task.name}:${deduplicationKey}`;
+      if (seenKeys.has(key)) return;
+      seenKeys.add(key);
+      const serializedPayload = JSON.parse(JSON.stringify(payload));
+      pendingTasks.push({
+        name: task.name,
+        maxAttempts: task.maxAttempts,
+        payload: serializedPayload,
+      });
+    },
+    async runAllTasks() {
+      while (pendingTasks.length > 0) await runNextTask();
+    },
+  };
+}

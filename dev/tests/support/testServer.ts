@@ -1,0 +1,105 @@
+import { CuebookError } from '@cuebook/core/errors';
+import { getUserPath } from '@cuebook/core/paths';
+import { createUser } from '@cuebook/core/user';
+import { createApi } from '@cuebook/functions/runtime/createApi';
+import express from 'express';
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { createInMemoryTaskQueue } from './inMemoryTaskQueue';
+
+/** The Auth emulator's REST API signs in to the project that the emulator was started with. */
+const AUTH_PROJECT_ID = 'demo-cuebook';
+
+async function exchangeCustomToken(token) {
+  const url = `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=test`;
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify({ token, returnSecureToken: true }),
+  });
+  return (await response.json()).idToken;
+}
+
+/**
+ * Serves `modules` in this process against the Firestore and Auth emulators. Each server has its
+ * own Firestore project, so scheduled jobs and scans see only its data and no trigger fires.
+ * Tests replace a dependency or the clock by assigning to `context`.
+ */
+export async function startTestServer(modules, dependencies = {}) {
+  if (!process.env.FIRESTORE_EMULATOR_HOST || !process.env.FIREBASE_AUTH_EMULATOR_HOST) {
+    throw new Error(
+      'FIRESTORE_EMULATOR_HOST and FIREBASE_AUTH_EMULATOR_HOST are not set; use `npm test`',
+    );
+  }
+  const firestoreApp = initializeApp(
+    { projectId: `demo-${randomUUID().slice(0, 8)}` },
+    randomUUID(),
+  );
+  const authApp = initializeApp({ projectId: AUTH_PROJECT_ID }, randomUUID());
+  const taskQueue = createInMemoryTaskQueue(
+    () => context,
+    modules.flatMap((module) => module.taskHandlers ?? []),
+  );
+  const context = {
+    programs: { ffmpegPath: 'ffmpeg', ffprobePath: 'ffprobe' },
+    firestore: getFirestore(firestoreApp),
+    auth: getAuth(authApp),
+    taskQueue,
+    getNowMs: () => Date.now(),
+    ...dependencies,
+  };
+  const api = createApi(
+    () => context,
+    modules.flatMap((module) => module.routes ?? []),
+  );
+  const httpServer = express()
+    .use(express.json({ limit: '32mb' }), api)
+    .listen(0, '127.0.0.1');
+  await once(httpServer, 'listening');
+  const apiUrl = `http://127.0.0.1:${httpServer.address().port}`;
+
+  /** Rejects with the `CuebookError` of an error response. */
+  async function callApi(endpoint, body, headers = {}) {
+    const response = await fetch(apiUrl + endpoint.path, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json', ...headers },
+      body: JSON.stringify(body),
+    });
+    const result = await response.json();
+    if (!response.ok)
+      throw new CuebookError(result.errorCode, result.message, { userMessage: result.userMessage });
+    return endpoint.response.parse(result);
+  }
+
+  return {
+    context,
+    taskQueue,
+    apiUrl,
+    callApi,
+    async createAccount(userFields = {}) {
+      const userId = randomUUID();
+      const email = `${userId}@example.com`;
+      await context.auth.createUser({ uid: userId, email });
+      await context.firestore
+        .doc(getUserPath(userId))
+        .set({ ...createUser(userId, email, context.getNowMs()), ...userFields });
+      const idToken = await exchangeCustomToken(await context.auth.createCustomToken(userId));
+      return {
+        userId,
+        email,
+        idToken,
+        callApi: (endpoint, body = {}) =>
+          callApi(endpoint, body, { Authorization: `Bearer ${idToken}` }),
+        readUser: async () => (await context.firestore.doc(getUserPath(userId)).get()).data(),
+      };
+    },
+    async stop() {
+      httpServer.closeAllConnections();
+      httpServer.close();
+      await Promise.all([deleteApp(firestoreApp), deleteApp(authApp)]);
+    },
+  };
+}
