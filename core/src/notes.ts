@@ -9,7 +9,7 @@ export const citedTextSchema = z.object({
 });
 export type CitedText = z.infer<typeof citedTextSchema>;
 
-/** `id` derives from the first cited segment, so the user's edits survive regeneration. */
+/** `id` derives from the source and the first cited segment, so edits survive regeneration. */
 export const actionItemSchema = citedTextSchema.extend({
   id: z.string(),
   ownerSpeakerId: z.string().nullable(),
