@@ -18,13 +18,16 @@ export interface ObjectStorage {
   completeUpload(upload: MultipartUpload): Promise<void>;
   /** The URL serves GET requests with ranges. */
   signReadUrl(key: string, expiresInSec: number): Promise<string>;
+  /** Stores nothing when a `body` stream fails. */
   putObject(key: string, body: Uint8Array | Readable, contentType: string): Promise<void>;
+  /** Changes the `Content-Type` with which an existing object is served. */
+  setContentType(key: string, contentType: string): Promise<void>;
   /** For objects that fit in memory. */
   getObject(key: string): Promise<Uint8Array>;
   /** Null when the object does not exist. */
   getObjectSize(key: string): Promise<number | null>;
   /** The keys of objects and of unfinished uploads under `prefix`. */
   listKeys(prefix: string): Promise<string[]>;
-  /** Deletes the objects and aborts the unfinished uploads under `prefix`. Idempotent. */
+  /** Deletes the objects and aborts the unfinished uploads under `prefix`, which ends with `/`. Idempotent. */
   deletePrefix(prefix: string): Promise<void>;
 }
