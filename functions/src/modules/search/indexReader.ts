@@ -1,0 +1,98 @@
+import type { SpokenLanguage } from '@cuebook/core/languages';
+import { getSourcePath, type SourceAddress } from '@cuebook/core/paths';
+import type { SearchDocument } from '@cuebook/core/search/document';
+import type { ServerContext } from '../../context';
+import {
+  catalogSchema,
+  decodeTextParts,
+  getCatalogPath,
+  getShardPath,
+  getTextPartPath,
+  type Catalog,
+  type Shard,
+  type TextPart,
+} from './indexLayout';
+
+/** One account's index. */
+export interface LibraryIndex {
+  sourceCount: number;
+  /** The languages of its sources and translations, most frequent first. */
+  languages: SpokenLanguage[];
+  readShards(shardIndexes: number[]): Promise<Shard[]>;
+  /** In the order of `sourceIds`, without the sources that are deleted or not ready. */
+  readDocuments(sourceIds: string[]): Promise<SearchDocument[]>;
+}
+
+export async function readCatalog(context: ServerContext, userId: string): Promise<Catalog> {
+  const snapshot = await context.firestore.doc(getCatalogPath(userId)).get();
+  return catalogSchema.parse(snapshot.data() ?? {});
+}
+
+/** One read per path; undefined for a missing document. */
+async function readAll<Data>(
+  context: ServerContext,
+  paths: string[],
+): Promise<(Data | undefined)[]> {
+  if (paths.length === 0) return [];
+  const snapshots = await context.firestore.getAll(
+    ...paths.map((path) => context.firestore.doc(path)),
+  );
+  return snapshots.map((snapshot) => snapshot.data() as Data | undefined);
+}
+
+async function readSearchDocument(
+  context: ServerContext,
+  address: SourceAddress,
+  firstPart: TextPart,
+): Promise<SearchDocument> {
+  if (firstPart.partCount === 1) return decodeTextParts([firstPart]);
+  // The first part is read again so that all parts come from one snapshot.
+  const paths = Array.from({ length: firstPart.partCount }, (_, index) =>
+    getTextPartPath(address, index),
+  );
+  const parts = await readAll<TextPart>(context, paths);
+  return decodeTextParts(parts.filter((part) => part !== undefined));
+}
+
+export async function openLibraryIndex(
+  context: ServerContext,
+  userId: string,
+): Promise<LibraryIndex> {
+  const catalog = await readCatalog(context, userId);
+  const partitions = Object.entries(catalog.sizeBytesByPartition)
+    .filter(([, sizeBytes]) => sizeBytes > 0)
+    .map(([partition]) => Number(partition));
+  return {
+    sourceCount: catalog.sourceCount,
+    languages: Object.entries(catalog.sourceCountByLanguage)
+      .filter(([, count]) => count > 0)
+      .sort(([, firstCount], [, secondCount]) => secondCount - firstCount)
+      .map(([language]) => language as SpokenLanguage),
+
+    async readShards(shardIndexes) {
+      const paths = partitions.flatMap((partition) =>
+        shardIndexes.map((shardIndex) => getShardPath(userId, partition, shardIndex)),
+      );
+      return (await readAll<Shard>(context, paths)).filter((shard) => shard !== undefined);
+    },
+
+    async readDocuments(sourceIds) {
+      const addresses = sourceIds.map((sourceId) => ({ userId, sourceId }));
+      // A deleted source stays in the index until its purge runs, so the source itself is checked.
+      const [sources, firstParts] = await Promise.all([
+        readAll<{ status: string }>(context, addresses.map(getSourcePath)),
+        readAll<TextPart>(
+          context,
+          addresses.map((address) => getTextPartPath(address, 0)),
+        ),
+      ]);
+      return Promise.all(
+        addresses.flatMap((address, index) => {
+          const firstPart = firstParts[index];
+          if (!firstPart || sources[index]?.status !== 'ready') return [];
+          return [readSearchDocument(context, address, firstPart)];
+        }),
+      );
+    },
+  };
+}
