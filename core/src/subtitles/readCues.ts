@@ -52,9 +52,11 @@ function convertToWebVtt(text: string): string {
       );
     }
     const isFirstInBlock = lines[index - 1] === '';
+    const isCounter = /^\d+$/.test(line);
+    const isDoubleSpaced = isFirstInBlock && lines[index + 1] === '';
+    const precedesTiming = TIMING_LINE.test(lines[index + (isDoubleSpaced ? 2 : 1)] ?? '');
     const isIdentifier =
-      TIMING_LINE.test(lines[index + 1] ?? '') &&
-      (/^\d+$/.test(line) || (isWebVtt && isFirstInBlock));
+      precedesTiming && (isCounter || (isWebVtt && isFirstInBlock && !isDoubleSpaced));
     if (isIdentifier) return '';
     if (isWebVtt && isFirstInBlock && /^(NOTE|STYLE|REGION)\b/.test(line)) return `\n${line}`;
     // The leading space keeps an empty line inside a cue from ending the cue.
