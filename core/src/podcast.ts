@@ -11,6 +11,9 @@ export const podcastLineSchema = citedTextSchema.extend({
 });
 export type PodcastLine = z.infer<typeof podcastLineSchema>;
 
+/** A line before it is spoken. */
+export type ScriptLine = Omit<PodcastLine, 'audioStartMs'>;
+
 /** A source without this document has the status `none`. */
 export const podcastSchema = z.object({
   sourceId: z.string(),
