@@ -60,7 +60,7 @@ service cloud.firestore {
       function canAnnotate(documentId) {
         let data = request.resource.data;
         return canWrite()
-          && isId(documentId)
+          && isText(documentId, 200)
           && data.id == documentId
           && isId(data.sourceId)
           && (resource == null || isUnchanged('sourceId'))
@@ -88,13 +88,7 @@ service cloud.firestore {
         allow update: if canWrite() && isValidSourceChange(request.resource.data);
 
         match /speakers/{speakerId} {
-          function isValidSpeakerChange(data) {
-            return getChangedFields().hasOnly(['displayName'])
-              && (data.displayName == null || isNonEmptyText(data.displayName, 60));
-          }
-
           allow read: if canRead();
-          allow update: if canWrite() && isValidSpeakerChange(request.resource.data);
         }
 
         match /segmentPages/{pageId} {
@@ -144,10 +138,15 @@ service cloud.firestore {
 
       match /actionItemEdits/{actionItemId} {
         function isValidActionItemEdit(data) {
-          return hasFields(data, ['id', 'sourceId', 'startMs', 'text', 'isDone'])
+          return hasFields(data, [
+              'id', 'sourceId', 'startMs', 'text', 'ownerSpeakerId', 'dueText', 'isDone', 'isRemoved'
+            ])
             && isNonNegative(data.startMs)
             && isNonEmptyText(data.text, 2000)
-            && data.isDone is bool;
+            && (data.ownerSpeakerId == null || isId(data.ownerSpeakerId))
+            && (data.dueText == null || isText(data.dueText, 60))
+            && data.isDone is bool
+            && data.isRemoved is bool;
         }
 
         allow read: if canRead();
@@ -159,12 +158,41 @@ service cloud.firestore {
         allow read: if canRead();
       }
 
+      match /cardEdits/{cardId} {
+        function isValidCardEdit(data) {
+          return hasFields(data, ['id', 'sourceId', 'question', 'answer', 'explanation', 'isRemoved'])
+            && isNonEmptyText(data.question, 2000)
+            && isNonEmptyText(data.answer, 2000)
+            && isText(data.explanation, 2000)
+            && data.isRemoved is bool;
+        }
+
+        allow read: if canRead();
+        allow create, update: if canAnnotate(cardId) && isValidCardEdit(request.resource.data);
+        allow delete: if canWrite();
+      }
+
+      match /reviews/{reviewId} {
+        function isValidReview(data) {
+          return hasFields(data, ['id', 'sourceId', 'cardId', 'grade', 'reviewedAt'])
+            && isNonEmptyText(data.cardId, 200)
+            && data.grade in ['again', 'hard', 'good', 'easy']
+            && isNonNegative(data.reviewedAt);
+        }
+
+        allow read: if canRead();
+        allow create: if canAnnotate(reviewId) && isValidReview(request.resource.data);
+        // A review never changes, but the phone may send the same one again.
+        allow update: if canWrite() && request.resource.data == resource.data;
+        allow delete: if canWrite();
+      }
+
       match /chatThreads/{threadId} {
         allow read: if canRead();
+      }
 
-        match /messages/{messageId} {
-          allow read: if canRead();
-        }
+      match /chatMessages/{messageId} {
+        allow read: if canRead();
       }
 
       match /entitlements/{entitlementId} {

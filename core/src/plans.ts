@@ -62,3 +62,9 @@ export function addUsage(user: User, meter: Meter, amount: number, nowMs: number
   const { counter } = METER_FIELDS[meter];
   return { ...fields, [counter]: Math.max(0, fields[counter] + amount) };
 }
+
+/** The start of the next UTC month, when minutes and podcasts reset. */
+export function getMonthlyResetTime(nowMs: number): number {
+  const now = new Date(nowMs);
+  return Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + 1);
+}

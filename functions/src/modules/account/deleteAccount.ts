@@ -1,0 +1,94 @@
+import { getUserPath } from '@cuebook/core/paths';
+import { DAY_MS, HOUR_MS } from '@cuebook/core/time';
+import { Timestamp, type Query } from 'firebase-admin/firestore';
+import { z } from 'zod';
+import type { ServerContext } from '../../context';
+import { logError } from '../../runtime/log';
+import type { Caller } from '../../runtime/serverModule';
+import { queryPurchases } from '../billing/purchases';
+import {
+  ACCOUNT_TOMBSTONES,
+  getAccountTombstonePath,
+  SOURCE_TOMBSTONES,
+} from '../content/tombstones';
+import { queryPushDevices } from '../notifications/pushDevices';
+import { disconnectNotion } from '../notion/disconnectNotion';
+import { purgeAccountTask } from './tasks';
+import { deleteAuthUser } from './userAccounts';
+
+const TOMBSTONE_LIFETIME_MS = 30 * DAY_MS;
+/** A task that started before the deletion can store objects until its timeout, at most 30 minutes. */
+const LATE_WRITE_PERIOD_MS = HOUR_MS;
+/** How long an unreachable Notion may delay the deletion of the documents that hold its token. */
+const REVOCATION_RETRY_PERIOD_MS = DAY_MS;
+
+const tombstoneSchema = z.object({ deletedAt: z.number() });
+
+/** Revokes access before it answers; `purgeAccount` removes the data afterwards. */
+export async function deleteAccount(
+  context: ServerContext,
+  { userId }: Caller,
+): Promise<Record<string, never>> {
+  const { firestore } = context;
+  const deletedAt = context.getNowMs();
+  await firestore
+    .batch()
+    .set(firestore.doc(getAccountTombstonePath(userId)), {
+      deletedAt,
+      isPurged: false,
+      expireAt: Timestamp.fromMillis(deletedAt + TOMBSTONE_LIFETIME_MS),
+    })
+    .delete(firestore.doc(getUserPath(userId)))
+    .commit();
+  // The deletion is now irreversible and `resumeAccountPurges` completes it, so the call succeeds.
+  try {
+    await deleteAuthUser(context, userId);
+    await context.taskQueue.enqueueTask(purgeAccountTask, { userId }, userId);
+  } catch (error) {
+    logError('Account purge did not start', error, { userId });
+  }
+  return {};
+}
+
+async function deleteDocuments(query: Query): Promise<void> {
+  const snapshot = await query.select().get();
+  await Promise.all(snapshot.docs.map((document) => document.ref.delete()));
+}
+
+/** Idempotent. Does nothing for an account without a tombstone. */
+export async function purgeAccount(
+  context: ServerContext,
+  { userId }: { userId: string },
+): Promise<void> {
+  const { firestore } = context;
+  const tombstone = await firestore.doc(getAccountTombstonePath(userId)).get();
+  if (!tombstone.exists) return;
+  const elapsedMs = context.getNowMs() - tombstoneSchema.parse(tombstone.data()).deletedAt;
+
+  await deleteAuthUser(context, userId);
+  await deleteDocuments(queryPushDevices(context, userId));
+  await deleteDocuments(queryPurchases(context, userId));
+  await context.storage.deletePrefix(`${getUserPath(userId)}/`);
+  try {
+    await disconnectNotion(context, userId);
+  } catch (error) {
+    if (elapsedMs < REVOCATION_RETRY_PERIOD_MS) throw error;
+    logError('Notion token was deleted without revocation', error, { userId });
+  }
+  await firestore.recursiveDelete(firestore.doc(getUserPath(userId)));
+  await deleteDocuments(firestore.collection(SOURCE_TOMBSTONES).where('userId', '==', userId));
+
+  if (elapsedMs >= LATE_WRITE_PERIOD_MS) await tombstone.ref.update({ isPurged: true });
+}
+
+/** Repeats each purge until one that began after `LATE_WRITE_PERIOD_MS` has succeeded. */
+export async function resumeAccountPurges(context: ServerContext): Promise<void> {
+  const tombstones = await context.firestore
+    .collection(ACCOUNT_TOMBSTONES)
+    .where('isPurged', '==', false)
+    .get();
+  for (const { id: userId } of tombstones.docs) {
+    const deduplicationKey = `${userId}:${context.getNowMs()}`;
+    await context.taskQueue.enqueueTask(purgeAccountTask, { userId }, deduplicationKey);
+  }
+}
