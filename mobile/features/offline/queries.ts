@@ -1,0 +1,79 @@
+import { getUserCollectionPath, getUserPath, type UserCollection } from '@cuebook/core/paths';
+import { userSchema, type User } from '@cuebook/core/user';
+import { collection, doc, onSnapshot, type Query } from 'firebase/firestore';
+import { useMemo } from 'react';
+import type { z } from 'zod';
+import { useAccount } from '../../providers/AccountProvider';
+import { useLiveData, type LiveData } from './useLiveData';
+import { usePendingWrites } from './useWrites';
+import { applyWrites } from './writes';
+
+/** Reports each server-confirmed result of `query`, and none of the SDK's offline results. */
+export function watchQuery<Document>(
+  query: Query,
+  schema: z.ZodType<Document>,
+  onDocuments: (documents: Document[]) => void,
+  onError: (error: Error) => void,
+): () => void {
+  return onSnapshot(
+    query,
+    { includeMetadataChanges: true },
+    (snapshot) => {
+      if (!snapshot.metadata.fromCache)
+        onDocuments(snapshot.docs.map((document) => schema.parse(document.data())));
+    },
+    onError,
+  );
+}
+
+/** Every document of a collection: live, cached for offline use, with unsent edits applied. */
+export function useCollection<Document extends { id: string }>(
+  path: string,
+  schema: z.ZodType<Document>,
+): LiveData<Document[]> {
+  const { firestore } = useAccount();
+  const live = useLiveData<Document[]>(`documents/${path}`, (updateData, reportError) =>
+    watchQuery(
+      collection(firestore, path),
+      schema,
+      (documents) => updateData(() => documents),
+      reportError,
+    ),
+  );
+  const writes = usePendingWrites(path);
+  const data = useMemo(
+    () => applyWrites(live.data ?? [], path, writes, schema),
+    [live.data, path, writes, schema],
+  );
+  return { ...live, data };
+}
+
+export function useUserCollection<Document extends { id: string }>(
+  name: UserCollection,
+  schema: z.ZodType<Document>,
+): LiveData<Document[]> {
+  return useCollection(getUserCollectionPath(useAccount().userId, name), schema);
+}
+
+/** The signed-in user's document: live, cached for offline use, with unsent edits applied. */
+export function useUser(): LiveData<User | null> {
+  const { firestore, userId } = useAccount();
+  const path = getUserPath(userId);
+  const live = useLiveData<User>('user', (updateData, reportError) =>
+    onSnapshot(
+      doc(firestore, path),
+      { includeMetadataChanges: true },
+      (snapshot) => {
+        if (!snapshot.metadata.fromCache && snapshot.exists())
+          updateData(() => userSchema.parse(snapshot.data()));
+      },
+      reportError,
+    ),
+  );
+  const writes = usePendingWrites(path);
+  const data = useMemo(
+    () => live.data && (applyWrites([live.data], 'users', writes, userSchema)[0] ?? null),
+    [live.data, writes],
+  );
+  return { ...live, data };
+}

@@ -1,0 +1,94 @@
+import { hasErrorCode } from '@cuebook/core/errors';
+import { QueryClient } from '@tanstack/react-query';
+import type { User as FirebaseUser } from 'firebase/auth';
+import type { Firestore } from 'firebase/firestore';
+import { createCacheFiles, type CacheFiles } from '../features/offline/cacheFiles';
+import { createMediaCache, type MediaCache } from '../features/offline/mediaCache';
+import { removeStorageArea } from '../features/offline/storageLayout';
+import { openWriteQueue, type WriteQueue } from '../features/offline/writeQueue';
+import { sendWrite } from '../features/offline/writes';
+import { cacheSentWrite } from '../features/source/contentCache';
+import { createApiClient, type ApiClient } from '../services/apiClient';
+import type { Connectivity } from '../services/connectivity';
+import type { FileStore } from '../services/fileStore';
+import { createMediaStore, type MediaStore } from '../services/mediaStore';
+import type { BaseServices } from '../services/services';
+
+/** The state and clients of the signed-in user. Nothing in it is shared between accounts. */
+export interface Account {
+  userId: string;
+  /** Always sends this user's token, also when another user has signed in since. */
+  api: ApiClient;
+  firestore: Firestore;
+  files: FileStore;
+  connectivity: Connectivity;
+  queryClient: QueryClient;
+  cacheFiles: CacheFiles;
+  mediaStore: MediaStore;
+  mediaCache: MediaCache;
+  writeQueue: WriteQueue;
+}
+
+const MAX_QUERY_RETRY_COUNT = 2;
+
+export function createQueryClient(): QueryClient {
+  // Most queries read the phone's cache, so React Query must not pause them while offline.
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        retry: (failureCount, error) =>
+          failureCount < MAX_QUERY_RETRY_COUNT && hasErrorCode(error, 'service_unavailable'),
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+export async function openAccount(
+  { config, firestore, files, connectivity }: BaseServices,
+  user: FirebaseUser,
+): Promise<Account> {
+  const userId = user.uid;
+  const api = createApiClient(config.apiUrl, () => user.getIdToken());
+  const cacheFiles = createCacheFiles(files, userId);
+  const mediaStore = createMediaStore({ api, files });
+  const account: Account = {
+    userId,
+    api,
+    firestore,
+    files,
+    connectivity,
+    queryClient: createQueryClient(),
+    cacheFiles,
+    mediaStore,
+    mediaCache: createMediaCache({
+      files,
+      directory: cacheFiles.directory,
+      getUrl: (mediaKey) => mediaStore.getUrl(mediaKey),
+    }),
+    writeQueue: await openWriteQueue({
+      userId,
+      connectivity,
+      async sendWrite(write) {
+        await sendWrite(firestore, api, write);
+        await cacheSentWrite(account, write);
+      },
+    }),
+  };
+  return account;
+}
+
+/** Stops the account's work and leaves its stored data. */
+export async function closeAccount(account: Account): Promise<void> {
+  account.writeQueue.stop();
+  account.mediaCache.close();
+  await account.cacheFiles.close();
+  account.queryClient.clear();
+}
+
+/** After sign-out. Unsent recordings and edits stay. */
+export async function removeAccountCache(account: Account): Promise<void> {
+  await closeAccount(account);
+  await removeStorageArea(account.files, account.userId, 'cache');
+}
