@@ -1,0 +1,248 @@
+import type { LanguageCode } from '@cuebook/core/languages';
+
+/** Each kind is a list of regular expression alternatives, matched as whole words. */
+interface CueList {
+  /** Hesitation sounds, which are removed wherever they occur. */
+  filler: string;
+  /** Discourse markers, which are removed from the start of a sentence. */
+  opener: string;
+  /** Announces a new topic. */
+  transition: string;
+  /** Marks a definition, a goal or a decision. */
+  emphasis: string;
+  /** Marks a reason or a conclusion. */
+  reasoning: string;
+  /** The speaker takes on a task. */
+  commitment: string;
+  /** Greetings and thanks. */
+  courtesy: string;
+}
+
+type CueKind = keyof CueList;
+
+const CUE_LISTS: Record<LanguageCode, CueList> = {
+  en: {
+    filler: 'u+[hm]+|e+rm?|a+h+|e+h+|h+m+|mm+(?:-hmm)?|uh-huh|huh',
+    opener:
+      "so|and|but|or|well|okay|ok|'kay|now|yeah|yes|yep|oh|all right|alright|right(?=,)|no(?=,)|like(?=,)|then|also|again|anyway|actually|basically|essentially|obviously|of course|in fact|however|you know(?=,)|I mean|I (?:think|guess|suppose)(?: that(?= the| we| it))?|as I (?:said|say|mentioned)|it turns out(?: that)?|'cause",
+    transition:
+      "mov(?:e|ing) on|(?:move|turn|go on|come) (?:now )?to the|next (?:topic|item|point|question|thing|part|section|presentation|up)|let(?:'s| us| me) (?:now )?(?:talk|look|start|begin|move|turn|go|discuss|switch)|(?:want|going|like|gonna) (?:to )?(?:talk about|discuss|present|ask about)|(?:your|my) presentation|questions? (?:is |are )?(?:now )?from|brings (?:us|me) to|agenda|(?:another|other|last|final) (?:topic|item|subject)",
+    emphasis:
+      "important|main|key|goals?|aim|purpose|essential|crucial|fundamental|(?:is|are|it's) called|known as|defined as|refers to|consists of|decided|decision|agreed|conclusion|in summary|remember that|should|must",
+    reasoning:
+      "because|therefore|(?:which|that|this) means|the reason|that's why|as a result|turns out|the (?:problem|point|lesson|trick|benefit|advantage) (?:is|with|of)|instead of|rather than|surprising(?:ly)?|suggests? that",
+    commitment: "I(?:'ll| will| shall| can| need to| have to|(?:'m| am) (?:going to|gonna))",
+    courtesy:
+      'thanks?|welcome|hello|good (?:morning|afternoon|evening)|my name|sorry|bye|subscribe|apologies',
+  },
+  zh: {
+    filler: '嗯+|呃+',
+    opener: '那么|然后|所以说|就是说|好的|好(?=，)|那个(?=，)|其实',
+    transition: '接下来|下一个|下面我们|我们来看|另一个话题',
+    emphasis: '重要|关键|核心|目标|称为|叫做|是指|决定|总之',
+    reasoning: '因为|因此|意味着|原因|说明了',
+    commitment: '我会|我来|我负责|我将',
+    courtesy: '谢谢|大家好|欢迎|再见',
+  },
+  ja: {
+    filler: 'えー+っ?と?|えっと|あのー+|うーん',
+    opener: 'それで|そして|では|じゃあ|まあ|はい|さて|あの(?=、)',
+    transition: '次に|次の|続いて|さて',
+    emphasis: '重要|大切|ポイント|目的|と呼|とは|決定|決まり',
+    reasoning: 'なぜなら|だから|つまり|理由|したがって',
+    commitment: '私が|ておきます|担当します',
+    courtesy: 'ありがとう|こんにちは|よろしくお願い',
+  },
+  ko: {
+    filler: '음+|어+',
+    opener: '그리고|그래서|자|네|그럼|이제',
+    transition: '다음으로|다음은|이어서|넘어가\\p{L}*',
+    emphasis: '중요\\p{L}*|핵심\\p{L}*|목표\\p{L}*|결정\\p{L}*',
+    reasoning: '왜냐하면|때문\\p{L}*|따라서|이유\\p{L}*|즉',
+    commitment: '제가|내가',
+    courtesy: '감사합니다|안녕하세요',
+  },
+  es: {
+    filler: 'e+h+|e+m+|mm+',
+    opener: 'bueno|pues|entonces|y|pero|vale|o sea|bien(?=,)|a ver|ahora',
+    transition:
+      'pasemos a|siguiente (?:tema|punto)|a continuación|hablemos de|vamos a (?:ver|hablar)',
+    emphasis: 'importante|clave|principal|objetivo|se llama|se define|decidi\\p{L}+|acordamos',
+    reasoning: 'porque|por eso|por lo tanto|significa que|la razón',
+    commitment: 'voy a|me encargo|tengo que|yo \\p{L}+ré',
+    courtesy: 'gracias|hola|bienvenid\\p{L}+|buenos días|adiós',
+  },
+  fr: {
+    filler: 'euh+|heu+|hum+|bah|ben',
+    opener: 'alors|donc|et|mais|bon(?=,)|voilà(?=,)|du coup|en fait|maintenant',
+    transition: 'passons|(?:point|sujet) suivant|parlons d\\p{L}*|nous allons (?:voir|parler)',
+    emphasis: "importante?|essentiel(?:le)?|principale?|objectif|s'appelle|décidé|convenu",
+    reasoning: "parce qu\\p{L}*|car|c'est pourquoi|signifie|la raison",
+    commitment: "je vais|je m'occupe|je m'en charge|je dois",
+    courtesy: 'merci|bonjour|bienvenue|au revoir',
+  },
+  de: {
+    filler: 'ä+h+m*|ö+h+m*|h+m+',
+    opener: 'also|und|aber|ja|okay|na ja|gut(?=,)|so(?=,)|genau(?=,)',
+    transition: 'kommen wir zu[mr]?|nächste[nrs]? (?:Punkt|Thema)|als Nächstes|sprechen wir über',
+    emphasis:
+      'wichtig\\p{L}*|entscheidend\\p{L}*|Ziel|nennt man|bezeichnet|beschlossen|entschieden',
+    reasoning: 'weil|deshalb|daher|bedeutet|der Grund',
+    commitment: 'ich (?:werde|kümmere|übernehme|muss|schicke)',
+    courtesy: 'danke|vielen Dank|hallo|willkommen|guten (?:Tag|Morgen)|tschüss',
+  },
+  pt: {
+    filler: 'hã+|ahn+|hum+|é{2,}',
+    opener: 'então|e|mas|bom(?=,)|bem(?=,)|tipo(?=,)|pois|agora',
+    transition: 'passemos|próximo (?:tema|ponto|assunto)|a seguir|vamos (?:ver|falar)',
+    emphasis: 'importante|principal|objetivo|chama-se|se chama|decidi\\p{L}+|combinamos',
+    reasoning: 'porque|por isso|portanto|significa que|a razão',
+    commitment: 'vou|fico de|tenho que',
+    courtesy: 'obrigad[oa]|olá|bem-vind\\p{L}+|bom dia|tchau',
+  },
+  it: {
+    filler: 'e+h+m*|mm+|uhm+',
+    opener: 'allora|quindi|e|ma|dunque|cioè|ecco(?=,)|bene(?=,)|ora',
+    transition: 'passiamo a\\p{L}*|prossimo (?:punto|argomento)|parliamo di|vediamo ora',
+    emphasis: 'importante|fondamentale|principale|obiettivo|si chiama|deciso',
+    reasoning: 'perché|perciò|significa che|il motivo|di conseguenza',
+    commitment: 'mi occupo|ci penso io|devo|\\p{L}+[ei]rò',
+    courtesy: 'grazie|ciao|benvenut[io]|buongiorno|arrivederci',
+  },
+  ru: {
+    filler: 'э+(?:-э+)*|э+м+|мм+',
+    opener: 'ну|итак|и|а|но|вот|значит|так(?=,)|короче|теперь',
+    transition: 'перейд[её]м|следующ\\p{L}+ (?:тема|вопрос|пункт)|поговорим о|рассмотрим',
+    emphasis: 'важн\\p{L}+|главн\\p{L}+|ключев\\p{L}+|цель|называ[ею]тся|решили',
+    reasoning: 'потому что|поэтому|означает|причина|следовательно',
+    commitment: 'я (?:сделаю|подготовлю|отправлю|проверю|займусь|напишу|буду|должна|должен)',
+    courtesy: 'спасибо|здравствуйте|привет|добрый день|до свидания',
+  },
+  ar: {
+    filler: 'آ+ه+|ا?مم+',
+    opener: 'يعني|طيب|حسنا|حسنًا|إذن|الآن',
+    transition: 'ننتقل|لننتقل|الموضوع التالي|النقطة التالية|سنتحدث عن',
+    emphasis: '(?:ال)?مهمة?|أهم|الهدف|يسمى|تسمى|قررنا|اتفقنا',
+    reasoning: 'لأن\\p{L}*|لذلك|السبب|بالتالي',
+    commitment: 'سأ\\p{L}{2,}|سوف أ\\p{L}+',
+    courtesy: 'شكرا|شكرًا|مرحبا|مرحبًا|السلام عليكم',
+  },
+  hi: {
+    filler: 'उम्म+|अं|हम्म+',
+    opener: 'तो|और|लेकिन|अच्छा|मतलब|अब',
+    transition: 'अगला (?:विषय|मुद्दा)|आगे बढ़ते|बात करते हैं',
+    emphasis: 'महत्वपूर्ण|ज़रूरी|मुख्य|लक्ष्य|कहते हैं|फैसला|तय',
+    reasoning: 'क्योंकि|इसलिए|कारण|इसका मतलब',
+    commitment: '[\\p{L}\\p{M}]+ू[ँं]ग[ाी]',
+    courtesy: 'धन्यवाद|नमस्ते|शुक्रिया|स्वागत',
+  },
+  id: {
+    filler: 'e+h+|e+m+|anu|hm+',
+    opener: 'jadi|nah|dan|tapi|oke|baik(?=,)|terus|sekarang',
+    transition: 'selanjutnya|berikutnya|kita (?:bahas|lanjut|beralih)',
+    emphasis: 'penting|utama|tujuan|disebut|memutuskan|sepakat',
+    reasoning: 'karena|sehingga|artinya|alasan\\p{L}*',
+    commitment: '(?:saya|aku) (?:akan|harus)',
+    courtesy: 'terima kasih|halo|selamat (?:pagi|siang|datang)',
+  },
+  ms: {
+    filler: 'e+h+|e+r+m*|hm+',
+    opener: 'jadi|dan|tapi|okey|baiklah|sekarang',
+    transition: 'seterusnya|berikutnya|kita (?:bincang|beralih)',
+    emphasis: 'penting|utama|matlamat|dipanggil|memutuskan|bersetuju',
+    reasoning: 'kerana|oleh itu|bermakna|sebab',
+    commitment: 'saya (?:akan|perlu)',
+    courtesy: 'terima kasih|helo|selamat (?:pagi|petang|datang)',
+  },
+  vi: {
+    filler: 'ờ+|ừm+|ơ+',
+    opener: 'thì|vậy thì|và|nhưng|vâng|bây giờ',
+    transition: 'tiếp theo|chuyển sang|chúng ta sẽ nói về',
+    emphasis: 'quan trọng|mục tiêu|gọi là|quyết định|thống nhất',
+    reasoning: 'bởi vì|vì vậy|do đó|nghĩa là|lý do',
+    commitment: '(?:tôi|mình|em) sẽ',
+    courtesy: 'cảm ơn|xin chào|chào mừng|tạm biệt',
+  },
+  th: {
+    filler: 'เอ่อ+|อืม+',
+    opener: 'แล้วก็|ก็คือ|โอเค|ทีนี้',
+    transition: 'ต่อไป|หัวข้อถัดไป|มาดู',
+    emphasis: 'สำคัญ|เป้าหมาย|เรียกว่า|ตัดสินใจ|สรุป',
+    reasoning: 'เพราะ|ดังนั้น|หมายความว่า|เหตุผล',
+    commitment: '(?:ผม|ฉัน)จะ',
+    courtesy: 'ขอบคุณ|สวัสดี|ยินดีต้อนรับ',
+  },
+  tr: {
+    filler: 'ıı+|ee+|hm+',
+    opener: 'yani|şey(?=,)|ve|ama|evet|tamam|peki|şimdi',
+    transition: 'geçelim|sıradaki|bir sonraki konu|bakalım',
+    emphasis: 'önemli\\p{L}*|temel|amaç|denir|karar',
+    reasoning: 'çünkü|bu yüzden|bu nedenle|anlamına|dolayısıyla',
+    commitment: '\\p{L}+(?:acağım|eceğim)',
+    courtesy: 'teşekkür\\p{L}*|merhaba|hoş geldiniz|günaydın',
+  },
+  nl: {
+    filler: 'e+h+m*|u+h+m*|hm+',
+    opener: 'dus|en|maar|nou|ja|oké|goed(?=,)',
+    transition:
+      'volgende (?:punt|onderwerp)|we gaan (?:verder|door)|laten we (?:kijken|het hebben)',
+    emphasis: 'belangrijk\\p{L}*|doel|heet|noemen we|besloten|afgesproken',
+    reasoning: 'omdat|daarom|want|betekent|de reden',
+    commitment: 'ik (?:zal|ga|moet|stuur|regel)',
+    courtesy: 'bedankt|dank je|hallo|welkom|goedemorgen',
+  },
+  pl: {
+    filler: 'yy+|ee+|hm+',
+    opener: 'no|więc|i|a|ale|dobrze(?=,)|czyli|teraz',
+    transition: 'przejdźmy|(?:następny|kolejny) (?:temat|punkt)|porozmawiajmy o',
+    emphasis: '(?:naj)?ważn\\p{L}+|kluczow\\p{L}+|cel|nazywa\\p{L}*|zdecydowa\\p{L}+|ustaliliśmy',
+    reasoning: 'ponieważ|dlatego|bo|oznacza|powód',
+    commitment: 'zrobię|przygotuję|wyślę|sprawdzę|zajmę się|muszę',
+    courtesy: 'dziękuję|dzień dobry|witam|cześć|do widzenia',
+  },
+  uk: {
+    filler: 'е{2,}|е(?:-е)+|ем+|мм+',
+    opener: 'ну|отже|і|а|але|от|так(?=,)|тепер',
+    transition: 'перейд(?:емо|імо)|наступн\\p{L}+ (?:тема|питання|пункт)|поговоримо про|розглянемо',
+    emphasis: 'важлив\\p{L}+|головн\\p{L}+|ключов\\p{L}+|мета|називається|вирішили',
+    reasoning: 'тому|оскільки|бо|означає|причина',
+    commitment: 'я (?:зроблю|підготую|надішлю|перевірю|займуся|напишу|буду|маю)',
+    courtesy: 'дякую|вітаю|привіт|добрий день|до побачення',
+  },
+  sv: {
+    filler: 'e+h+m*|ö+h+m*|hm+',
+    opener: 'så(?=,)|och|men|alltså(?=,)|ja|okej',
+    transition: 'nästa (?:punkt|ämne)|går vi vidare|vi går vidare|låt oss (?:prata|titta)',
+    emphasis: 'viktig\\p{L}*|målet|kallas|beslutat|bestämt',
+    reasoning: 'eftersom|därför|betyder|innebär|anledningen',
+    commitment: 'jag (?:ska|kommer att|måste|skickar|fixar)',
+    courtesy: 'tack|hej|välkomna|välkommen|god morgon',
+  },
+  cs: {
+    filler: 'e+h+m*|ee+|hm+',
+    opener: 'takže|no|a|ale|tak|dobře(?=,)|prostě|teď',
+    transition: 'přejděme|přejdeme|další (?:téma|bod)|pojďme|podívejme se',
+    emphasis: '(?:nej)?důležit\\p{L}+|klíčov\\p{L}+|hlavní|cíl|nazývá|rozhodli',
+    reasoning: 'protože|proto|znamená|důvod\\p{L}*',
+    commitment: 'udělám|připravím|pošlu|zkontroluji|zařídím|musím',
+    courtesy: 'děkuji|díky|dobrý den|ahoj|vítejte|na shledanou',
+  },
+};
+
+export function isUnspacedLanguage(language: LanguageCode): boolean {
+  return language === 'zh' || language === 'ja' || language === 'th';
+}
+
+/** A case-insensitive pattern for `alternatives` as whole words. `\b` knows only ASCII letters. */
+export function createWordPattern(alternatives: string, language: LanguageCode): RegExp {
+  const source = `(?:${alternatives.replaceAll("'", "['’]")})`;
+  const letter = '[\\p{L}\\p{M}\\p{N}-]';
+  return new RegExp(
+    isUnspacedLanguage(language) ? source : `(?<!${letter})${source}(?!${letter})`,
+    'iu',
+  );
+}
+
+export function getCuePattern(kind: CueKind, language: LanguageCode): RegExp {
+  return createWordPattern(CUE_LISTS[language][kind], language);
+}
