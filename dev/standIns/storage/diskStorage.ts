@@ -62,6 +62,10 @@ export function createDiskStorage(options: DiskStorageOptions): ObjectStorage {
     }
   }
 
+  function abortUpload(upload: MultipartUpload): Promise<void> {
+    return rm(getUploadDirectory(directory, upload), { recursive: true, force: true });
+  }
+
   return {
     async createUpload(key, contentType) {
       const upload = { key, uploadId: randomUUID() };
@@ -74,8 +78,9 @@ export function createDiskStorage(options: DiskStorageOptions): ObjectStorage {
     listParts,
     async completeUpload(upload) {
       await writeFileAtomically(directory, getBodyPath(upload.key), readParts(upload));
-      await rm(getUploadDirectory(directory, upload), { recursive: true, force: true });
+      await abortUpload(upload);
     },
+    abortUpload,
     signReadUrl: async (key, expiresInSec) =>
       signUrl(publicUrl, secret, { method: 'GET', key }, expiresInSec),
     async putObject(key, body, contentType) {

@@ -16,6 +16,8 @@ export interface ObjectStorage {
   signPartUrl(upload: MultipartUpload, part: UploadedPart, expiresInSec: number): Promise<string>;
   listParts(upload: MultipartUpload): Promise<UploadedPart[]>;
   completeUpload(upload: MultipartUpload): Promise<void>;
+  /** Discards the parts. Idempotent. */
+  abortUpload(upload: MultipartUpload): Promise<void>;
   /** The URL serves GET requests with ranges. */
   signReadUrl(key: string, expiresInSec: number): Promise<string>;
   /** Stores nothing when a `body` stream fails. */

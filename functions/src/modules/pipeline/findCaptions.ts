@@ -1,0 +1,80 @@
+import { CuebookError, hasErrorCode } from '@cuebook/core/errors';
+import type { LanguageCode, SpokenLanguage } from '@cuebook/core/languages';
+import { fitSubtitles, parseSubtitles } from '@cuebook/core/subtitles';
+import type { ServerContext } from '../../context';
+import { extractSubtitles } from '../../media/extractStreams';
+import type { MediaInfo, MediaStream } from '../../media/probeMedia';
+import type { Captions } from '../../ports/videoSite';
+import type { StepJob } from './commitStep';
+import { detectTextLanguage, parseLanguageTag } from './detectLanguage';
+import type { OpenedMedia } from './openMedia';
+import { ATTACHED_SUBTITLES_FILE, readWorkFile } from './workFiles';
+
+function getStreamLanguage(stream: MediaStream | null): LanguageCode | null {
+  return parseLanguageTag(stream?.tags?.language);
+}
+
+/** Null when the spoken language is unknown and the tracks are in several languages. */
+function selectTrack(media: MediaInfo, language: SpokenLanguage): MediaStream | null {
+  const tracks = media.subtitles;
+  if (language === 'auto') {
+    const trackLanguages = new Set(tracks.map(getStreamLanguage));
+    return trackLanguages.size === 1 ? (tracks[0] ?? null) : null;
+  }
+  return (
+    tracks.find((track) => getStreamLanguage(track) === language) ??
+    tracks.find((track) => getStreamLanguage(track) === null) ??
+    null
+  );
+}
+
+async function readEmbeddedCaptions(
+  context: ServerContext,
+  { url, media }: OpenedMedia,
+  sourceLang: SpokenLanguage,
+  durationSec: number,
+): Promise<Captions | null> {
+  const spokenLanguage =
+    sourceLang === 'auto' ? (getStreamLanguage(media.audio) ?? 'auto') : sourceLang;
+  const track = selectTrack(media, spokenLanguage);
+  if (!track) return null;
+  try {
+    const text = await extractSubtitles(context.programs, url, track);
+    const sentences = fitSubtitles(parseSubtitles(text), durationSec);
+    const language = getStreamLanguage(track) ?? detectTextLanguage(sentences);
+    const isSpoken = language !== null && [language, 'auto'].includes(spokenLanguage);
+    return isSpoken ? { language, sentences } : null;
+  } catch (error) {
+    // The user did not choose this track, so an empty or partial one gives way to recognition.
+    if (hasErrorCode(error, 'invalid_subtitles')) return null;
+    throw error;
+  }
+}
+
+async function readAttachedCaptions(
+  context: ServerContext,
+  { address, source }: StepJob,
+  durationSec: number,
+): Promise<Captions> {
+  const attachedSentences = await readWorkFile(context, address, ATTACHED_SUBTITLES_FILE);
+  const sentences = fitSubtitles(attachedSentences, durationSec);
+  const language = source.sourceLang === 'auto' ? detectTextLanguage(sentences) : source.sourceLang;
+  if (language === null) {
+    throw new CuebookError('language_unsupported', 'Subtitles are in no supported language', {
+      userMessage: "These subtitles are in a language that isn't available yet.",
+    });
+  }
+  return { language, sentences };
+}
+
+/** The attached subtitles, or else a text track in the spoken language, or else null. */
+export function findFileCaptions(
+  context: ServerContext,
+  job: StepJob,
+  input: OpenedMedia,
+  durationSec: number,
+): Promise<Captions | null> {
+  return job.run.hasAttachedSubtitles
+    ? readAttachedCaptions(context, job, durationSec)
+    : readEmbeddedCaptions(context, input, job.source.sourceLang, durationSec);
+}

@@ -1,0 +1,85 @@
+import { createTimeId } from '@cuebook/core/ids';
+import { getResultPath, type SourceAddress } from '@cuebook/core/paths';
+import { visualsSchema, type VisualFrame } from '@cuebook/core/visuals';
+import { captureFrames, type CapturedFrame } from '../../../analysis/visuals/captureFrames';
+import type { ServerContext } from '../../../context';
+import { extractCover } from '../../../media/extractStreams';
+import { markContentChanged } from '../../content/sourceStore';
+import { commitStep, type StepJob } from '../commitStep';
+import { getImageKey } from '../objectKeys';
+import { openMedia, type OpenedMedia } from '../openMedia';
+import { getDurationMs } from '../run';
+import { FRAMES_FILE, writeWorkFile } from '../workFiles';
+
+/** Past the opening titles and fades. */
+const COVER_POSITION_SHARE = 0.1;
+
+type StoredFrame = VisualFrame & Pick<CapturedFrame, 'intervals'>;
+
+async function storeImage(
+  context: ServerContext,
+  address: SourceAddress,
+  name: string,
+  image: Uint8Array,
+): Promise<string> {
+  const key = getImageKey(address, name);
+  await context.storage.putObject(key, image, 'image/jpeg');
+  return key;
+}
+
+async function storeFrame(
+  context: ServerContext,
+  address: SourceAddress,
+  frame: CapturedFrame,
+): Promise<StoredFrame> {
+  const { timeMs, intervals, width, height, kind, caption, text } = frame;
+  const id = createTimeId('f', timeMs);
+  const [imageKey, thumbnailKey] = await Promise.all([
+    storeImage(context, address, id, frame.image),
+    storeImage(context, address, `${id}-thumbnail`, frame.thumbnail),
+  ]);
+  const identity = { id, sourceId: address.sourceId, imageKey, thumbnailKey };
+  return { ...identity, timeMs, intervals, width, height, kind, caption, text, segmentIds: [] };
+}
+
+/** For a source without frames: a still of its video, or the art of an audio file. */
+async function storeCover(
+  context: ServerContext,
+  { address, run }: StepJob,
+  { url, media }: OpenedMedia,
+): Promise<string | null> {
+  const stream = media.video ?? media.picture;
+  if (!stream) return null;
+  const timeMs = media.video ? Math.round(getDurationMs(run) * COVER_POSITION_SHARE) : 0;
+  const image = await extractCover(context.programs, url, stream, timeMs);
+  return image.length > 0 ? storeImage(context, address, 'cover', image) : null;
+}
+
+/** Stores the frames and the cover. `writeNotes` links the frames to the final segments. */
+export async function captureVisuals(context: ServerContext, job: StepJob): Promise<void> {
+  const { address } = job;
+  const input = await openMedia(context, job, 'video');
+  const frames: StoredFrame[] = [];
+  if (input.media.video) {
+    const options = {
+      programs: context.programs,
+      inputUrl: input.url,
+      durationMs: getDurationMs(job.run),
+    };
+    for await (const frame of captureFrames(options)) {
+      frames.push(await storeFrame(context, address, frame));
+    }
+  }
+  const coverKey = frames[0]?.thumbnailKey ?? (await storeCover(context, job, input));
+  await writeWorkFile(context, address, FRAMES_FILE, frames);
+
+  await commitStep(context, address, 'visuals', (transaction, { source }) => {
+    const reference = context.firestore.doc(getResultPath(address, 'visuals'));
+    transaction.set(reference, visualsSchema.parse({ frames }));
+    markContentChanged(context, transaction, address, {
+      coverKey,
+      stepsDone: [...source.stepsDone, 'visuals'],
+    });
+    return {};
+  });
+}

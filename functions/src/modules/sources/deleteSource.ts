@@ -1,0 +1,128 @@
+import {
+  getSourcePath,
+  getUserCollectionPath,
+  type SourceAddress,
+  type UserCollection,
+} from '@cuebook/core/paths';
+import { sourceSchema } from '@cuebook/core/source';
+import { DAY_MS, HOUR_MS } from '@cuebook/core/time';
+import { Timestamp } from 'firebase-admin/firestore';
+import { z } from 'zod';
+import type { ServerContext } from '../../context';
+import { logError } from '../../runtime/log';
+import type { Caller } from '../../runtime/serverModule';
+import { removeSourceFromChats } from '../chat/removeSourceFromChats';
+import { getSourceTombstonePath, SOURCE_TOMBSTONES } from '../content/tombstones';
+import { getSourcePrefix } from '../pipeline/objectKeys';
+import { runSchema } from '../pipeline/run';
+import { admitRuns } from '../pipeline/runQueue';
+import { getRunReference } from '../pipeline/runStore';
+import { removeSourceFromIndex } from '../search/indexSource';
+import { readUser, refundUsage } from '../usage/meters';
+
+/** While it exists, a phone that was offline cannot create the source again. */
+const TOMBSTONE_LIFETIME_MS = 30 * DAY_MS;
+/** A task that started before the deletion can store objects until its timeout, at most 30 minutes. */
+const FINAL_PURGE_DELAY_MS = HOUR_MS;
+const PURGE_BATCH_SIZE = 500;
+
+/** The owner's collections whose documents have a `sourceId`. */
+const DEPENDENT_COLLECTIONS: UserCollection[] = [
+  'bookmarks',
+  'actionItemEdits',
+  'cardEdits',
+  'reviews',
+  'decks',
+];
+
+const tombstoneSchema = z.object({ userId: z.string(), sourceId: z.string() });
+
+/** From this commit on, every source transaction fails. */
+function markSourceDeleted(context: ServerContext, address: SourceAddress): Promise<void> {
+  const { firestore } = context;
+  const sourceReference = firestore.doc(getSourcePath(address));
+  const runReference = getRunReference(context, address);
+  return firestore.runTransaction(async (transaction) => {
+    const [sourceSnapshot, runSnapshot] = await transaction.getAll(sourceReference, runReference);
+    const source = sourceSchema.optional().parse(sourceSnapshot?.data());
+    const charge = runSchema.optional().parse(runSnapshot?.data())?.charge;
+    // Cancelling is free until the transcript has been delivered.
+    if (charge && !source?.stepsDone.includes('transcript')) {
+      refundUsage(
+        context,
+        transaction,
+        await readUser(context, address.userId, transaction),
+        charge,
+      );
+    }
+    const nowMs = context.getNowMs();
+    transaction.set(firestore.doc(getSourceTombstonePath(address)), {
+      ...address,
+      purgeAt: nowMs + FINAL_PURGE_DELAY_MS,
+      expireAt: Timestamp.fromMillis(nowMs + TOMBSTONE_LIFETIME_MS),
+    });
+    transaction.delete(sourceReference).delete(runReference);
+  });
+}
+
+async function deleteDependentDocuments(
+  context: ServerContext,
+  { userId, sourceId }: SourceAddress,
+  collection: UserCollection,
+): Promise<void> {
+  const snapshot = await context.firestore
+    .collection(getUserCollectionPath(userId, collection))
+    .where('sourceId', '==', sourceId)
+    .select()
+    .get();
+  await Promise.all(snapshot.docs.map((document) => document.ref.delete()));
+}
+
+/** Idempotent. One failing part does not hold up the others. */
+async function purgeSource(context: ServerContext, address: SourceAddress): Promise<void> {
+  const { firestore } = context;
+  const results = await Promise.allSettled([
+    context.storage.deletePrefix(getSourcePrefix(address)),
+    removeSourceFromIndex(context, address),
+    removeSourceFromChats(context, address),
+    firestore.recursiveDelete(firestore.doc(getSourcePath(address))),
+    ...DEPENDENT_COLLECTIONS.map((name) => deleteDependentDocuments(context, address, name)),
+  ]);
+  const failure = results.find((result) => result.status === 'rejected');
+  if (failure) throw failure.reason;
+}
+
+/** Purges before it answers, so the files are unreachable once the call has returned. */
+export async function deleteSource(
+  context: ServerContext,
+  { userId }: Caller,
+  { sourceId }: { sourceId: string },
+): Promise<Record<string, never>> {
+  const address = { userId, sourceId };
+  await markSourceDeleted(context, address);
+  // The deletion is now irreversible and the sweeper completes it, so the call succeeds.
+  try {
+    await purgeSource(context, address);
+    await admitRuns(context, userId);
+  } catch (error) {
+    logError('Source purge is incomplete', error, address);
+  }
+  return {};
+}
+
+/** Repeats each purge until one that began after `FINAL_PURGE_DELAY_MS` has succeeded. */
+export async function repeatSourcePurges(context: ServerContext): Promise<void> {
+  const tombstones = await context.firestore
+    .collection(SOURCE_TOMBSTONES)
+    .where('purgeAt', '<=', context.getNowMs())
+    .limit(PURGE_BATCH_SIZE)
+    .get();
+  for (const tombstone of tombstones.docs) {
+    try {
+      await purgeSource(context, tombstoneSchema.parse(tombstone.data()));
+      await tombstone.ref.update({ purgeAt: null });
+    } catch (error) {
+      logError('Source purge is incomplete', error, { tombstoneId: tombstone.id });
+    }
+  }
+}
