@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { HOUR_MS } from './time';
 
 /** Stands for the answer in the question of a cloze card. */
 export const CLOZE_BLANK = '_____';
@@ -62,3 +63,12 @@ export const reviewSchema = z.object({
   reviewedAt: z.number(),
 });
 export type Review = z.infer<typeof reviewSchema>;
+
+/** Longer than all attempts of the generation task together. */
+const GENERATION_TIMEOUT_MS = 2 * HOUR_MS;
+
+/** A deck whose task was lost counts as failed, so that it can be requested again. */
+export function getDeckStatus(deck: Deck, nowMs: number): Deck['status'] {
+  const hasTimedOut = nowMs - deck.requestedAt > GENERATION_TIMEOUT_MS;
+  return deck.status === 'generating' && hasTimedOut ? 'failed' : deck.status;
+}

@@ -81,6 +81,11 @@ function scoreBoundaryCues(
   const slideIndexes = new Set(
     slideTimesMs.map((timeMs) => findIndexAtTime(midpoints, timeMs) + 1),
   );
+  const turnEndsMs = segments.map(({ endMs }) => endMs);
+  for (let index = segments.length - 2; index >= 0; index -= 1) {
+    const continuesTurn = segments[index]?.speakerId === segments[index + 1]?.speakerId;
+    if (continuesTurn) turnEndsMs[index] = turnEndsMs[index + 1] ?? 0;
+  }
   return segments.map((segment, index) => {
     const previous = segments[index - 1];
     if (!previous) return 0;
@@ -89,7 +94,10 @@ function scoreBoundaryCues(
       P.transition * Number(transitionPattern.test(segment.text)) +
       P.opener * Number(segment.text.search(openerPattern) === 0) +
       P.courtesy * Number(courtesyPattern.test(previous.text)) +
-      P.turn * Number(segment.speakerId !== previous.speakerId) +
+      P.thanks * Number(courtesyPattern.test(segment.text)) +
+      P.near * Number(transitionPattern.test(segments[index + 1]?.text ?? '')) +
+      (P.turn + P.longTurn * Math.min(1, ((turnEndsMs[index] ?? 0) - segment.startMs) / 30000)) *
+        Number(segment.speakerId !== previous.speakerId) +
       P.slide * Number(slideIndexes.has(index)) +
       P.pause * Math.min(1, pauseMs / LONG_PAUSE_MS)
     );
