@@ -1,0 +1,7 @@
+/** `48 MB` or `1.2 GB`, in decimal units like the phones' own storage settings. */
+export function formatFileSize(sizeBytes: number): string {
+  const kilobytes = Math.ceil(sizeBytes / 1e3);
+  if (kilobytes < 1000) return `${kilobytes} KB`;
+  const megabytes = Math.round(sizeBytes / 1e6);
+  return megabytes < 1000 ? `${megabytes} MB` : `${(sizeBytes / 1e9).toFixed(1)} GB`;
+}
