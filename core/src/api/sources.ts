@@ -12,7 +12,7 @@ import { defineEndpoint, emptySchema } from './endpoint';
 
 export const sourceRequestSchema = z.object({ sourceId: idSchema });
 
-const sourceOptionsSchema = z.object({
+export const sourceOptionsSchema = z.object({
   sourceLang: spokenLanguageSchema,
   targetLang: languageCodeSchema.nullable(),
   speakerCount: z.number().int().min(1).max(MAX_SPEAKER_COUNT).nullable(),

@@ -19,11 +19,17 @@ import {
 
 /**
  * Formats over HTTP or DASH only: yt-dlp writes those to a pipe itself, without ffmpeg.
- * `lang` prefers the original audio to dubbed tracks; 720p is enough to read slides.
+ * `lang` prefers the original audio to dubbed tracks; 720p is enough to read slides, and H.264
+ * lets slide capture skip frames cheaply.
  */
 const TRACK_ARGUMENTS = {
   audio: ['--format', '(bestaudio/best)[protocol^=http]', '--format-sort', 'lang,abr~96,+size'],
-  video: ['--format', '(bestvideo/best)[protocol^=http]', '--format-sort', 'res:720,vcodec:h264'],
+  video: [
+    '--format',
+    '(bestvideo/best)[protocol^=http]',
+    '--format-sort',
+    'res:720,vcodec:h264,fps:30',
+  ],
 };
 
 export function createYtDlpVideoSite({ ytDlpPath }: { ytDlpPath: string }): VideoSite {

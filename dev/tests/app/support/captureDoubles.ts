@@ -1,0 +1,3 @@
+export function createCaptureDoubles(_base) {
+  return {};
+}
