@@ -13,8 +13,20 @@ import {
 } from './renderElements';
 import { layOutTranscript, type Paragraph, type Scene } from './transcriptLayout';
 
-/** Paragraphs that start within this time of a scene's first one are printed beside its slide. */
-const BESIDE_SLIDE_DURATION_MS = 14_000;
+/** About the speech whose text is as tall as a slide. A translation doubles the text. */
+const BESIDE_SLIDE_DURATION_MS = 25_000;
+
+/** The paragraphs that are printed beside the slide; later ones take the page's full width. */
+function countParagraphsBesideSlide(paragraphs: readonly Paragraph[]): number {
+  let durationMs = 0;
+  const fittingParagraphs = paragraphs.filter(({ segments }) => {
+    for (const { startMs, endMs, translatedText } of segments) {
+      durationMs += (endMs - startMs) * (translatedText === null ? 1 : 2);
+    }
+    return durationMs <= BESIDE_SLIDE_DURATION_MS;
+  });
+  return Math.max(1, fittingParagraphs.length);
+}
 
 export function renderLanguageAttributes(language: SpokenLanguage): Html {
   const languageTag = language === 'auto' ? 'und' : language;
@@ -82,8 +94,7 @@ export function renderTranscript(
     // The last slide is the one on screen during the speech; earlier ones passed in silence.
     const slide = figures.pop();
     if (!slide) return turns;
-    const endMs = (paragraphs[0]?.startMs ?? 0) + BESIDE_SLIDE_DURATION_MS;
-    const besideCount = paragraphs.filter(({ startMs }) => startMs < endMs).length;
+    const besideCount = countParagraphsBesideSlide(paragraphs);
     return [
       ...renderGallery(figures),
       markup`<div class="row scene"><div>${slide}</div><div>${turns.slice(0, besideCount)}</div></div>`,

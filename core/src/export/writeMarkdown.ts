@@ -9,7 +9,7 @@ import { flattenBlocks } from './flattenBlocks';
 const INLINE_SYNTAX = /[\\`*_[\]<>#|~$^]|=(?==)|%(?=%)|&(?=\w+;)/g;
 
 /** At the start of a line these begin a list, a rule or a heading's underline. */
-const LINE_START_SYNTAX = /^([-+=])|^(\d+)([.)])(?=\s|$)/;
+const LINE_START_SYNTAX = /^([-+]|=$)|^(\d+)([.)])(?=\s|$)/;
 
 function escapeText(text: string): string {
   return text.replace(INLINE_SYNTAX, '\\$&');

@@ -13,6 +13,7 @@ import {
   CheckBox,
   HeadingLevel,
   ImageRun,
+  LineRuleType,
   Paragraph,
   Tab,
   Table,
@@ -37,6 +38,7 @@ export interface WordLayout {
 type WordElement = Paragraph | Table;
 
 const TWIPS_PER_PIXEL = 15;
+const SINGLE_LINE_SPACING = 240;
 const MAX_IMAGE_HEIGHT_PIXELS = 300;
 const COLUMN_GAP_TWIPS = 280;
 const SLIDE_WIDTH_SHARE = 0.42;
@@ -98,56 +100,49 @@ function createFigure({ image, caption }: Figure, layout: WordLayout): Paragraph
     transformation: { width: image.width * scale, height: image.height * scale },
     altText: { name: image.source, description: image.description },
   });
-  const spacing = { before: 60, after: 60, line: 240 };
+  const spacing = { before: 60, after: 60, line: SINGLE_LINE_SPACING, lineRule: LineRuleType.AUTO };
   return [createParagraph(language, { spacing, children: [imageRun] }), captionParagraph];
 }
 
 interface Column {
   widthTwips: number;
-  createElements(layout: WordLayout): WordElement[];
+  elements: WordElement[];
 }
 
-/** A borderless row that stays on one page. Its second cell's margin is the gap between columns. */
-function createColumns(layout: WordLayout, columns: Column[]): Table {
-  const cells = columns.map((column) => {
-    const elements = column.createElements({
-      ...layout,
-      widthTwips: column.widthTwips - COLUMN_GAP_TWIPS / 2,
-    });
-    return { column, elements };
-  });
-  const halfGap = COLUMN_GAP_TWIPS / 2;
+/**
+ * A borderless row that stays on one page. The gap is an empty column, because Word and
+ * LibreOffice disagree on which cell margin is which in a right-to-left table.
+ */
+function createColumnPair(layout: WordLayout, first: Column, second: Column): Table {
+  const columns = [first, { widthTwips: COLUMN_GAP_TWIPS, elements: [] }, second];
+  const cells = columns.map(
+    ({ widthTwips, elements }) =>
+      new TableCell({ width: { size: widthTwips, type: WidthType.DXA }, children: elements }),
+  );
   return new Table({
     layout: TableLayoutType.FIXED,
     borders: TableBorders.NONE,
+    margins: { left: 0, right: 0 },
     visuallyRightToLeft: getTextDirection(layout.language) === 'rtl',
     width: { size: layout.widthTwips, type: WidthType.DXA },
     columnWidths: columns.map(({ widthTwips }) => widthTwips),
-    rows: [
-      new TableRow({
-        cantSplit: true,
-        children: cells.map(
-          ({ column, elements }, index) =>
-            new TableCell({
-              width: { size: column.widthTwips, type: WidthType.DXA },
-              margins: index === 0 ? { left: 0, right: halfGap } : { left: halfGap, right: 0 },
-              children: elements,
-            }),
-        ),
-      }),
-    ],
+    rows: [new TableRow({ cantSplit: true, children: cells })],
   });
 }
 
-function createRow(row: Row, layout: WordLayout): Table {
-  const isScene = row.layout === 'scene';
-  const figureWidthTwips = Math.round(layout.widthTwips * (isScene ? SLIDE_WIDTH_SHARE : 0.5));
-  const columns = row.columns.map((blocks, index): Column => ({
-    widthTwips: index === 0 ? figureWidthTwips : layout.widthTwips - figureWidthTwips,
-    createElements: (cellLayout) => createWordElements(blocks, cellLayout),
-  }));
-  // The slide follows its text, so that timestamps stay in one column down the page.
-  return createColumns(layout, isScene ? columns.reverse() : columns);
+function createRow({ layout: rowLayout, columns }: Row, layout: WordLayout): Table {
+  const createColumn = (widthTwips: number, blocks: Block[] = []): Column => ({
+    widthTwips,
+    elements: createWordElements(blocks, { ...layout, widthTwips }),
+  });
+  const availableTwips = layout.widthTwips - COLUMN_GAP_TWIPS;
+  const figureShare = rowLayout === 'scene' ? SLIDE_WIDTH_SHARE : 0.5;
+  const figureColumn = createColumn(Math.round(availableTwips * figureShare), columns[0]);
+  const otherColumn = createColumn(availableTwips - figureColumn.widthTwips, columns[1]);
+  // A slide follows its text, so that timestamps stay in one column down the page.
+  return rowLayout === 'scene'
+    ? createColumnPair(layout, otherColumn, figureColumn)
+    : createColumnPair(layout, figureColumn, otherColumn);
 }
 
 function createTranslation({ language, runs }: Passage, options: IParagraphOptions): Paragraph {
@@ -161,7 +156,7 @@ function createTurn(turn: Turn, layout: WordLayout): WordElement[] {
     turn.speaker.length > 0 ? [new TextRun({ break: 1 })] : [];
   const original = createParagraph(passage.language, {
     style: 'Transcript',
-    keepNext: translation !== null && !turn.isSideBySide,
+    ...(translation && !turn.isSideBySide && { keepNext: true, spacing: { after: 30 } }),
     children: [
       ...createWordRuns(turn.timestamp, passage.language),
       createTab(),
@@ -178,15 +173,14 @@ function createTurn(turn: Turn, layout: WordLayout): WordElement[] {
     const indent = isOpposite ? { right: GUTTER_TWIPS } : { left: GUTTER_TWIPS };
     return [original, createTranslation(translation, { indent })];
   }
-  const translationWidthTwips = Math.round((layout.widthTwips - GUTTER_TWIPS) / 2);
+  const textWidthTwips = Math.round((layout.widthTwips - GUTTER_TWIPS - COLUMN_GAP_TWIPS) / 2);
+  const alignedTranslation = createTranslation(translation, { children: createSpeakerBreak() });
   return [
-    createColumns(layout, [
-      { widthTwips: layout.widthTwips - translationWidthTwips, createElements: () => [original] },
-      {
-        widthTwips: translationWidthTwips,
-        createElements: () => [createTranslation(translation, { children: createSpeakerBreak() })],
-      },
-    ]),
+    createColumnPair(
+      layout,
+      { widthTwips: GUTTER_TWIPS + textWidthTwips, elements: [original] },
+      { widthTwips: textWidthTwips, elements: [alignedTranslation] },
+    ),
   ];
 }
 

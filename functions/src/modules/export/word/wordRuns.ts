@@ -1,6 +1,6 @@
 import type { TextRun as DocumentRun } from '@cuebook/core/export/documentModel';
 import { DOCUMENT_COLORS, SPEAKER_COLORS } from '@cuebook/core/export/palette';
-import type { SpokenLanguage } from '@cuebook/core/languages';
+import { getTextDirection, type SpokenLanguage } from '@cuebook/core/languages';
 import {
   ExternalHyperlink,
   ShadingType,
@@ -9,6 +9,8 @@ import {
   type ParagraphChild,
 } from 'docx';
 
+const RIGHT_TO_LEFT_MARK = '\u200f';
+const LEFT_TO_RIGHT_MARK = '\u200e';
 const ARABIC_LETTER = /\p{Script=Arabic}/u;
 
 /** Word chooses the proofing language and the font from a separate attribute for each script. */
@@ -28,11 +30,17 @@ function getCharacterStyle(run: DocumentRun): string | undefined {
   return run.isMuted ? 'Detail' : undefined;
 }
 
+/** In a right-to-left paragraph, the final punctuation of a Latin sentence would move to its start. */
+function isolateLatinText(text: string, language: SpokenLanguage): string {
+  const isLatinSentence = /[a-z][.!?]$/i.test(text) && !ARABIC_LETTER.test(text);
+  return isLatinSentence && getTextDirection(language) === 'rtl' ? text + LEFT_TO_RIGHT_MARK : text;
+}
+
 function createLineRuns(run: DocumentRun, language: SpokenLanguage): TextRun[] {
   return run.text.split('\n').map(
     (text, lineIndex) =>
       new TextRun({
-        text,
+        text: isolateLatinText(text, language),
         break: lineIndex > 0 ? 1 : undefined,
         style: getCharacterStyle(run),
         bold: run.isBold,
@@ -53,6 +61,11 @@ export function createWordRuns(
 ): ParagraphChild[] {
   return runs.flatMap((run): ParagraphChild[] => {
     const children = createLineRuns(run, language);
-    return run.url ? [new ExternalHyperlink({ link: run.url, children })] : children;
+    if (!run.url) return children;
+    const link = new ExternalHyperlink({ link: run.url, children });
+    // Without the mark, a timestamp would join a Latin word at the end of an Arabic sentence.
+    return run.isTimestamp && getTextDirection(language) === 'rtl'
+      ? [new TextRun({ text: RIGHT_TO_LEFT_MARK, rightToLeft: true }), link]
+      : [link];
   });
 }

@@ -2,6 +2,7 @@ import { DOCUMENT_COLORS as colors } from '@cuebook/core/export/palette';
 import {
   BorderStyle,
   LevelFormat,
+  LineRuleType,
   ShadingType,
   type IBorderOptions,
   type INumberingOptions,
@@ -26,13 +27,13 @@ export function createBorder(color: string, size: number, space: number): IBorde
 export const WORD_STYLES: IStylesOptions = {
   default: {
     document: {
-      run: { font: FONTS, size: 22, color: colors.text },
-      paragraph: { spacing: { after: 120, line: 269 } },
+      run: { font: FONTS, size: 21, color: colors.text },
+      paragraph: { spacing: { after: 120, line: 264, lineRule: LineRuleType.AUTO } },
     },
     title: {
       run: { size: 52, bold: true },
       paragraph: {
-        spacing: { after: 140, line: 240 },
+        spacing: { after: 120 },
         border: { top: createBorder(colors.accent, 24, 12) },
       },
     },
