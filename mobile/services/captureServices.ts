@@ -1,6 +1,6 @@
 import { phoneFilePicker, type FilePicker } from './filePicker';
 import { phoneIncomingShares, type IncomingShares } from './incomingShares';
-import { phoneMicrophone, type Microphone } from './microphone';
+import { createPhoneMicrophone, requestBackgroundPermission, type Microphone } from './microphone';
 
 export interface CaptureServices {
   microphone: Microphone;
@@ -10,7 +10,7 @@ export interface CaptureServices {
 
 export function createCaptureServices(): CaptureServices {
   return {
-    microphone: phoneMicrophone,
+    microphone: createPhoneMicrophone(requestBackgroundPermission),
     filePicker: phoneFilePicker,
     incomingShares: phoneIncomingShares,
   };

@@ -65,13 +65,15 @@ const PLAYBACK_MODE = {
 } as const;
 
 /** From Android 13, the recording service needs permission to show its notification. */
-async function canRecordInBackground(): Promise<boolean> {
+export async function requestBackgroundPermission(): Promise<boolean> {
   if (Platform.OS !== 'android' || Platform.Version < 33) return true;
   return (await requestNotificationPermissionsAsync()).granted;
 }
 
-async function openSession(onEnded: (hasError: boolean) => void): Promise<MicrophoneSession> {
-  const continuesInBackground = await canRecordInBackground();
+async function openSession(
+  continuesInBackground: boolean,
+  onEnded: (hasError: boolean) => void,
+): Promise<MicrophoneSession> {
   await setAudioModeAsync({
     ...PLAYBACK_MODE,
     allowsRecording: true,
@@ -117,9 +119,11 @@ async function openSession(onEnded: (hasError: boolean) => void): Promise<Microp
   };
 }
 
-export const phoneMicrophone: Microphone = {
-  isPermitted: async () => (await getRecordingPermissionsAsync()).granted,
-  requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
-  openSettings,
-  openSession,
-};
+export function createPhoneMicrophone(canRecordInBackground: () => Promise<boolean>): Microphone {
+  return {
+    isPermitted: async () => (await getRecordingPermissionsAsync()).granted,
+    requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
+    openSettings,
+    openSession: async (onEnded) => openSession(await canRecordInBackground(), onEnded),
+  };
+}

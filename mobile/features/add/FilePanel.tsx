@@ -1,3 +1,4 @@
+import { formatFileSize } from '@cuebook/core/fileSize';
 import { formatCount, formatDuration } from '@cuebook/core/time';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
@@ -10,7 +11,6 @@ import { SkeletonList } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useServices } from '../../providers/ServicesProvider';
 import { useIsOnline } from '../offline/useIsOnline';
-import { formatSize } from '../uploads/upload';
 import { MinutesEstimate } from './MinutesEstimate';
 import type { SelectedFile } from './selectedFile';
 import type { FileForm } from './useFileForm';
@@ -52,7 +52,7 @@ function FileRow({ selectedFile, form }: FileRowProps): ReactElement {
   const error = problem ?? subtitleProblem;
   const details = [
     durationSec !== null && formatDuration(Math.round(durationSec)),
-    formatSize(file.sizeBytes),
+    formatFileSize(file.sizeBytes),
   ];
   return (
     <View className="gap-1.5 py-3 pl-3.5 pr-2">

@@ -1,3 +1,4 @@
+import { formatFileSize } from '@cuebook/core/fileSize';
 import { MAX_TITLE_LENGTH } from '@cuebook/core/limits';
 import { formatDuration, SECOND_MS } from '@cuebook/core/time';
 import { useMutation } from '@tanstack/react-query';
@@ -20,7 +21,7 @@ import { SourceOptionsList } from '../add/SourceOptionsList';
 import { goBack } from '../navigation/navigation';
 import { useNotificationPrompt } from '../notifications/queries';
 import { NoticeCard } from '../uploads/NoticeCard';
-import { formatSize, getRequiredMinutes } from '../uploads/upload';
+import { getRequiredMinutes } from '../uploads/upload';
 import { useShareRecording } from '../uploads/useShareRecording';
 import type { StoppedRecording } from './recorderState';
 import { RecordingReview } from './RecordingReview';
@@ -66,7 +67,7 @@ export function SaveRecording({ recording }: { recording: StoppedRecording }): R
     <>
       <ScreenHeader
         title="Save recording"
-        subtitle={`${formatDuration(Math.max(1, durationSec))} · ${formatSize(audio.sizeBytes)}`}
+        subtitle={`${formatDuration(Math.max(1, durationSec))} · ${formatFileSize(audio.sizeBytes)}`}
         leadingAction="close"
         trailing={
           <RoundButton

@@ -69,9 +69,17 @@ export async function openRecorder({
   let session: MicrophoneSession | null = null;
   let statusTimer: ReturnType<typeof setInterval> | undefined;
 
-  async function offerRecording(draft: RecordingDraft, cause: StopCause): Promise<void> {
+  async function offerRecording(
+    draft: RecordingDraft,
+    cause: StopCause,
+    elapsedMs: number,
+  ): Promise<void> {
     const audio = await collectAudio(files, userId, draft);
-    if (audio) return setState({ phase: 'stopped', draft, audio, cause });
+    if (audio) {
+      // The frames give no duration when the first one is damaged.
+      const durationMs = audio.durationMs || elapsedMs;
+      return setState({ phase: 'stopped', draft, audio: { ...audio, durationMs }, cause });
+    }
     setState({ phase: cause === 'crash' ? 'idle' : 'failed' });
     await removeDraft(userId);
   }
@@ -107,7 +115,7 @@ export async function openRecorder({
     if (!isActiveRecording(state)) return;
     setState({ phase: 'busy' });
     try {
-      await offerRecording(state.draft, (await closeSession()) ? cause : 'error');
+      await offerRecording(state.draft, (await closeSession()) ? cause : 'error', state.elapsedMs);
       const stopped = getState();
       if (stopped.phase !== 'stopped') return;
       // Android ends the session itself at the limit, so the audio tells whether it was reached.
@@ -145,7 +153,7 @@ export async function openRecorder({
       await removeDraft(userId);
       return false;
     }
-    await offerRecording(draft, 'crash');
+    await offerRecording(draft, 'crash', 0);
     return getState().phase === 'stopped';
   }
 

@@ -1,3 +1,4 @@
+import { formatFileSize } from '@cuebook/core/fileSize';
 import { MAX_TITLE_LENGTH } from '@cuebook/core/limits';
 import { getSourceTypeLabel } from '@cuebook/core/source';
 import { formatCount, formatDuration, SECOND_MS } from '@cuebook/core/time';
@@ -21,7 +22,7 @@ import { SourceOptionsList } from '../add/SourceOptionsList';
 import { goBack } from '../navigation/navigation';
 import { RecordingReview } from '../recorder/RecordingReview';
 import { NoticeCard } from './NoticeCard';
-import { formatSize, getRequiredMinutes, needsMinutes, type Upload } from './upload';
+import { getRequiredMinutes, needsMinutes, type Upload } from './upload';
 import { UploadStatus } from './UploadStatus';
 import { useShareRecording } from './useShareRecording';
 import { useUploads } from './useUploads';
@@ -35,7 +36,7 @@ function UploadSummary({ upload }: { upload: Upload }): ReactElement {
   const details = [
     getSourceTypeLabel({ ...upload, video: null }),
     durationSec !== null && formatDuration(Math.round(durationSec)),
-    formatSize(sizeBytes),
+    formatFileSize(sizeBytes),
   ];
   return (
     <View className="flex-row items-center gap-3.5 rounded-card bg-surface p-3.5">

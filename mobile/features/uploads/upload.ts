@@ -76,10 +76,3 @@ export function mergeUploads(sources: Source[], uploads: Upload[], userId: strin
   }
   return [...sourcesById.values()].sort((first, second) => second.createdAt - first.createdAt);
 }
-
-/** `640 KB`, `48 MB` or `1.4 GB`, in the binary units of the size limit. */
-export function formatSize(sizeBytes: number): string {
-  if (sizeBytes >= 1024 ** 3) return `${(sizeBytes / 1024 ** 3).toFixed(1)} GB`;
-  if (sizeBytes >= 1024 ** 2) return `${Math.round(sizeBytes / 1024 ** 2)} MB`;
-  return `${Math.ceil(sizeBytes / 1024)} KB`;
-}
