@@ -38,6 +38,7 @@ const SERVER_ONLY_COLLECTIONS = [
   `${USER}/searchShards`,
   `${USER}/searchTexts`,
   `${SOURCE}/notionSyncs`,
+  `${SOURCE}/podcastRuns`,
 ];
 
 const annotation = { sourceId: 'source', startMs: 1500 };

@@ -19,7 +19,7 @@ import { deleteAuthUser } from './userAccounts';
 const TOMBSTONE_LIFETIME_MS = 30 * DAY_MS;
 /** A task that started before the deletion can store objects until its timeout, at most 30 minutes. */
 const LATE_WRITE_PERIOD_MS = HOUR_MS;
-/** How long an unreachable Notion may delay the deletion of the documents that hold its token. */
+/** How long the Notion token is kept for revocation while Notion is unreachable. */
 const REVOCATION_RETRY_PERIOD_MS = DAY_MS;
 
 const tombstoneSchema = z.object({ deletedAt: z.number() });
@@ -55,7 +55,21 @@ async function deleteDocuments(query: Query): Promise<void> {
   await Promise.all(snapshot.docs.map((document) => document.ref.delete()));
 }
 
-/** Idempotent. Does nothing for an account without a tombstone. */
+async function deleteNotionConnection(
+  context: ServerContext,
+  userId: string,
+  elapsedMs: number,
+): Promise<void> {
+  try {
+    await disconnectNotion(context, userId);
+  } catch (error) {
+    if (elapsedMs < REVOCATION_RETRY_PERIOD_MS) throw error;
+    logError('Deleting the Notion token without revocation', error, { userId });
+    await disconnectNotion({ ...context, notion: null }, userId);
+  }
+}
+
+/** Idempotent. One failing part does not delay the others. Does nothing without a tombstone. */
 export async function purgeAccount(
   context: ServerContext,
   { userId }: { userId: string },
@@ -65,19 +79,17 @@ export async function purgeAccount(
   if (!tombstone.exists) return;
   const elapsedMs = context.getNowMs() - tombstoneSchema.parse(tombstone.data()).deletedAt;
 
-  await deleteAuthUser(context, userId);
-  await deleteDocuments(queryPushDevices(context, userId));
-  await deleteDocuments(queryPurchases(context, userId));
-  await context.storage.deletePrefix(`${getUserPath(userId)}/`);
-  try {
-    await disconnectNotion(context, userId);
-  } catch (error) {
-    if (elapsedMs < REVOCATION_RETRY_PERIOD_MS) throw error;
-    logError('Notion token was deleted without revocation', error, { userId });
-  }
-  await firestore.recursiveDelete(firestore.doc(getUserPath(userId)));
-  await deleteDocuments(firestore.collection(SOURCE_TOMBSTONES).where('userId', '==', userId));
-
+  const results = await Promise.allSettled([
+    deleteAuthUser(context, userId),
+    deleteNotionConnection(context, userId, elapsedMs),
+    context.storage.deletePrefix(`${getUserPath(userId)}/`),
+    firestore.recursiveDelete(firestore.doc(getUserPath(userId))),
+    deleteDocuments(queryPushDevices(context, userId)),
+    deleteDocuments(queryPurchases(context, userId)),
+    deleteDocuments(firestore.collection(SOURCE_TOMBSTONES).where('userId', '==', userId)),
+  ]);
+  const failure = results.find((result) => result.status === 'rejected');
+  if (failure) throw failure.reason;
   if (elapsedMs >= LATE_WRITE_PERIOD_MS) await tombstone.ref.update({ isPurged: true });
 }
 
