@@ -5,7 +5,7 @@ import type {
 } from '@cuebook/functions/ports/objectStorage';
 import { randomUUID } from 'node:crypto';
 import { createReadStream, mkdirSync, writeFileSync } from 'node:fs';
-import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { readdir, readFile, rm, stat } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import {
   BODY_FILE_NAME,
@@ -36,13 +36,11 @@ export function createDiskStorage(options: DiskStorageOptions): ObjectStorage {
   const { directory, secret, publicUrl } = options;
   const getBodyPath = (key: string): string =>
     join(getKeyDirectory(directory, key), BODY_FILE_NAME);
-  const getContentTypePath = (key: string): string =>
-    join(getKeyDirectory(directory, key), CONTENT_TYPE_FILE_NAME);
 
   // Synchronous, so that a body stream cannot emit an error before its consumer is attached.
   function createKey(key: string, contentType: string): void {
     mkdirSync(getKeyDirectory(directory, key), { recursive: true });
-    writeFileSync(getContentTypePath(key), contentType);
+    writeFileSync(join(getKeyDirectory(directory, key), CONTENT_TYPE_FILE_NAME), contentType);
   }
 
   async function listParts(upload: MultipartUpload): Promise<UploadedPart[]> {
@@ -81,14 +79,13 @@ export function createDiskStorage(options: DiskStorageOptions): ObjectStorage {
       await abortUpload(upload);
     },
     abortUpload,
-    signReadUrl: async (key, expiresInSec) =>
-      signUrl(publicUrl, secret, { method: 'GET', key }, expiresInSec),
+    signReadUrl: async (key, expiresInSec, contentType) =>
+      signUrl(publicUrl, secret, { method: 'GET', key, contentType }, expiresInSec),
     async putObject(key, body, contentType) {
       createKey(key, contentType);
       const chunks = body instanceof Uint8Array ? [body] : body;
       await writeFileAtomically(directory, getBodyPath(key), chunks);
     },
-    setContentType: (key, contentType) => writeFile(getContentTypePath(key), contentType),
     getObject: (key) => readFile(getBodyPath(key)),
     getObjectSize: (key) => stat(getBodyPath(key)).then(({ size }) => size, ignoreMissingFile),
     async listKeys(prefix) {

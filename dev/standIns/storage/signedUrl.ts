@@ -2,7 +2,7 @@ import { createHmac } from 'node:crypto';
 
 /** What a signed URL permits. A PUT grant names one part of one upload, and its exact size. */
 export type Grant =
-  | { method: 'GET'; key: string }
+  | { method: 'GET'; key: string; contentType?: string }
   | { method: 'PUT'; key: string; uploadId: string; partNumber: number; sizeBytes: number };
 
 interface SignedGrant {

@@ -49,9 +49,10 @@ const CORS_HEADERS = {
   'Access-Control-Expose-Headers': '*',
 };
 
-const sendError: ErrorRequestHandler = (error: unknown, _request, response, _next) => {
+/** The errors of `sendFile` have a status, such as 416 for a range outside the file. */
+const sendError: ErrorRequestHandler = (error: { status?: number }, _request, response, _next) => {
   if (response.headersSent) response.destroy();
-  else response.sendStatus(isMissingFileError(error) ? 404 : 500);
+  else response.sendStatus(isMissingFileError(error) ? 404 : (error.status ?? 500));
 };
 
 async function* readBody(request: Request, faults: StorageFaults): AsyncGenerator<Uint8Array> {
@@ -71,9 +72,10 @@ export async function startStorageServer(options: StorageServerOptions): Promise
   const faults: StorageFaults = { refusalStatus: null, dropAfterBytes: null };
   const receivedPartNumbers: number[] = [];
 
-  async function sendObject(key: string, response: Response): Promise<void> {
-    const root = getKeyDirectory(directory, key);
-    response.setHeader('Content-Type', await readFile(join(root, CONTENT_TYPE_FILE_NAME), 'utf8'));
+  async function sendObject(grant: Grant & { method: 'GET' }, response: Response): Promise<void> {
+    const root = getKeyDirectory(directory, grant.key);
+    const storedType = await readFile(join(root, CONTENT_TYPE_FILE_NAME), 'utf8');
+    response.setHeader('Content-Type', grant.contentType ?? storedType);
     response.sendFile(BODY_FILE_NAME, { root });
   }
 
@@ -94,7 +96,7 @@ export async function startStorageServer(options: StorageServerOptions): Promise
     if (faults.refusalStatus !== null) return response.sendStatus(faults.refusalStatus);
     const grant = verifyUrl(new URL(request.url, 'http://localhost'), secret);
     if (grant?.method !== request.method) return response.sendStatus(403);
-    if (grant.method === 'GET') return sendObject(grant.key, response);
+    if (grant.method === 'GET') return sendObject(grant, response);
     if (Number(request.get('Content-Length')) !== grant.sizeBytes) return response.sendStatus(403);
     return receivePart(grant, request, response);
   }

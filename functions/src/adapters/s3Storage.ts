@@ -1,7 +1,6 @@
 import {
   AbortMultipartUploadCommand,
   CompleteMultipartUploadCommand,
-  CopyObjectCommand,
   CreateMultipartUploadCommand,
   DeleteObjectCommand,
   GetObjectCommand,
@@ -71,7 +70,8 @@ export function createS3Storage(options: S3StorageOptions): ObjectStorage {
     for await (const page of paginateListParts({ client }, getUploadInput(upload))) {
       parts.push(...(page.Parts ?? []));
     }
-    return parts;
+    // SeaweedFS lists every copy of a part that was sent twice; the copies are identical.
+    return [...new Map(parts.map((part) => [part.PartNumber, part])).values()];
   }
 
   async function listObjectKeys(Prefix: string): Promise<string[]> {
@@ -132,21 +132,12 @@ export function createS3Storage(options: S3StorageOptions): ObjectStorage {
       );
     },
     abortUpload,
-    signReadUrl: (Key, expiresIn) =>
-      getSignedUrl(client, new GetObjectCommand({ Bucket, Key }), { expiresIn }),
+    signReadUrl: (Key, expiresIn, ResponseContentType) =>
+      getSignedUrl(client, new GetObjectCommand({ Bucket, Key, ResponseContentType }), {
+        expiresIn,
+      }),
     async putObject(Key, Body, ContentType) {
       await new Upload({ client, params: { Bucket, Key, Body, ContentType } }).done();
-    },
-    async setContentType(Key, ContentType) {
-      await client.send(
-        new CopyObjectCommand({
-          Bucket,
-          Key,
-          CopySource: encodeURI(`${Bucket}/${Key}`),
-          MetadataDirective: 'REPLACE',
-          ContentType,
-        }),
-      );
     },
     async getObject(Key) {
       const { Body } = await client.send(new GetObjectCommand({ Bucket, Key }));

@@ -10,6 +10,13 @@ const DEFAULT_TIMEOUT_MS = 25 * MINUTE_MS;
 const PROBE_TIMEOUT_MS = 2 * MINUTE_MS;
 const RETAINED_LOG_LINE_COUNT = 10;
 
+/**
+ * ffmpeg takes a failed read for the end of the input and exits with 0, so only its log shows the
+ * loss. Status 416 is excluded: it answers a seek past the end of a truncated file.
+ */
+const NETWORK_FAILURE_PATTERN =
+  /^\[(https?|tcp) @ \w+\] (HTTP error (?!416)|Connection to .* failed)|^https?:\S+: (Input\/output error|Connection )/;
+
 export interface FfmpegCommand {
   /** An HTTP or HTTPS URL, a file path, or the bytes to send to standard input. */
   input: string | Uint8Array | AsyncIterable<Uint8Array>;
@@ -47,13 +54,16 @@ async function* streamProgram(
     reject: false,
   });
   const logLines: string[] = [];
+  let networkFailure: string | undefined;
   createInterface({ input: subprocess.stderr }).on('line', (line) => {
     command.onLogLine?.(line);
+    if (NETWORK_FAILURE_PATTERN.test(line)) networkFailure = line;
     if (logLines.push(line) > RETAINED_LOG_LINE_COUNT) logLines.shift();
   });
   try {
     yield* subprocess.stdout;
     const result = await subprocess;
+    if (networkFailure) throw new MediaProgramError('Input read failed', networkFailure);
     if (result.failed) throw new MediaProgramError(result.shortMessage ?? '', logLines.join('\n'));
   } finally {
     // Ends the process when the consumer stops early.
@@ -68,7 +78,7 @@ export function streamFfmpeg(
 ): AsyncGenerator<Uint8Array> {
   const programArguments = [
     ...['-hide_banner', '-nostdin', '-nostats', '-y'],
-    ...['-loglevel', command.onLogLine ? 'info' : 'error'],
+    ...['-loglevel', command.onLogLine ? 'info' : 'warning'],
     ...(command.inputOptions ?? []),
     ...getInputArguments(typeof command.input === 'string' ? command.input : 'pipe:0'),
     ...command.outputOptions,
@@ -88,7 +98,7 @@ export async function runFfprobe(
   options: string[],
 ): Promise<unknown> {
   const programArguments = [
-    ...['-loglevel', 'error', '-print_format', 'json'],
+    ...['-loglevel', 'warning', '-print_format', 'json'],
     ...options,
     ...getInputArguments(input),
   ];

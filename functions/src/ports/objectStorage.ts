@@ -18,12 +18,10 @@ export interface ObjectStorage {
   completeUpload(upload: MultipartUpload): Promise<void>;
   /** Discards the parts. Idempotent. */
   abortUpload(upload: MultipartUpload): Promise<void>;
-  /** The URL serves GET requests with ranges. */
-  signReadUrl(key: string, expiresInSec: number): Promise<string>;
+  /** The URL serves GET requests with ranges. `contentType` overrides the stored one. */
+  signReadUrl(key: string, expiresInSec: number, contentType?: string): Promise<string>;
   /** Stores nothing when a `body` stream fails. */
   putObject(key: string, body: Uint8Array | Readable, contentType: string): Promise<void>;
-  /** Changes the `Content-Type` with which an existing object is served. */
-  setContentType(key: string, contentType: string): Promise<void>;
   /** For objects that fit in memory. */
   getObject(key: string): Promise<Uint8Array>;
   /** Null when the object does not exist. */

@@ -54,8 +54,8 @@ async function attemptStep(
     const currentJob = await readJob(context, job.address);
     if (!currentJob || isStepFinished(currentJob.run, step)) return;
     if (!isSourceError(error)) {
+      if (!attempt.isFinal) throw error;
       logError('Pipeline step failed', error, { ...job.address, step });
-      if (!attempt.isFinal) throw new Error(`Step ${step} of run ${job.address.runId} failed`);
     }
     await endRun(context, job.address, error);
   }

@@ -1,9 +1,11 @@
 import { CuebookError } from '@cuebook/core/errors';
 import { idSchema } from '@cuebook/core/ids';
-import { getUserCollectionPath, type SourceAddress } from '@cuebook/core/paths';
+import { getSourcePath, getUserCollectionPath, type SourceAddress } from '@cuebook/core/paths';
+import { sourceSchema } from '@cuebook/core/source';
 import { SECOND_MS } from '@cuebook/core/time';
 import type { ServerContext } from '../../context';
 import type { Caller } from '../../runtime/serverModule';
+import { getOriginalKey } from '../pipeline/objectKeys';
 
 /** Outlasts the playback of five hours at half speed. */
 const READ_URL_LIFETIME_SEC = 12 * 60 * 60;
@@ -23,15 +25,29 @@ export function parseMediaKey({ userId }: Caller, mediaKey: string): SourceAddre
   return { userId, sourceId };
 }
 
+/** An upload is stored with the type that the phone declared, and iOS selects its demuxer by type. */
+async function readProbedMimeType(
+  context: ServerContext,
+  address: SourceAddress,
+  mediaKey: string,
+): Promise<string | undefined> {
+  if (mediaKey !== getOriginalKey(address)) return undefined;
+  const snapshot = await context.firestore.doc(getSourcePath(address)).get();
+  const source = sourceSchema.optional().parse(snapshot.data());
+  return source?.mediaKey === mediaKey ? source.mimeType : undefined;
+}
+
 export async function getMediaUrls(
   context: ServerContext,
   caller: Caller,
   { mediaKeys }: { mediaKeys: string[] },
 ): Promise<{ urls: string[]; expiresAt: number }> {
-  for (const mediaKey of mediaKeys) parseMediaKey(caller, mediaKey);
   const expiresAt = context.getNowMs() + READ_URL_LIFETIME_SEC * SECOND_MS;
   const urls = await Promise.all(
-    mediaKeys.map((mediaKey) => context.storage.signReadUrl(mediaKey, READ_URL_LIFETIME_SEC)),
+    mediaKeys.map(async (mediaKey) => {
+      const mimeType = await readProbedMimeType(context, parseMediaKey(caller, mediaKey), mediaKey);
+      return context.storage.signReadUrl(mediaKey, READ_URL_LIFETIME_SEC, mimeType);
+    }),
   );
   return { urls, expiresAt };
 }

@@ -1,13 +1,10 @@
 import type { ServerContext } from '../../context';
-import { logError } from '../../runtime/log';
-import { abortAbandonedUpload } from './uploads';
+import { sweepOverdueDocuments } from '../content/overdueDocuments';
 import { endRun, releaseRun } from '../pipeline/endRun';
 import { runSchema, type Run } from '../pipeline/run';
 import { ADMISSION_CHECK_INTERVAL_MS, admitRuns } from '../pipeline/runQueue';
 import { RUNS, runStateTransaction, updateRun } from '../pipeline/runStore';
-
-/** Later invocations take the rest. */
-const SWEEP_BATCH_SIZE = 500;
+import { abortAbandonedUpload } from './uploads';
 
 /** Admits a run whose turn was missed because of a crash; otherwise it keeps waiting. */
 async function checkWaitingRun(context: ServerContext, address: Run): Promise<void> {
@@ -28,17 +25,8 @@ async function sweepRun(context: ServerContext, run: Run): Promise<void> {
 }
 
 /** Fails and refunds stalled attempts, and aborts abandoned uploads. */
-export async function sweepRuns(context: ServerContext): Promise<void> {
-  const overdueRuns = await context.firestore
-    .collectionGroup(RUNS)
-    .where('deadlineAt', '<=', context.getNowMs())
-    .limit(SWEEP_BATCH_SIZE)
-    .get();
-  for (const document of overdueRuns.docs) {
-    try {
-      await sweepRun(context, runSchema.parse(document.data()));
-    } catch (error) {
-      logError('Overdue run was not swept', error, { path: document.ref.path });
-    }
-  }
+export function sweepRuns(context: ServerContext): Promise<void> {
+  return sweepOverdueDocuments(context, RUNS, (_address, document) =>
+    sweepRun(context, runSchema.parse(document.data())),
+  );
 }

@@ -1,9 +1,8 @@
 import { createReadStream } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { ServerContext } from '../../../context';
 import { RENDITION_MIME_TYPE, writeRendition } from '../../../media/playback';
+import { withTemporaryDirectory } from '../../../media/temporaryDirectory';
 import { commitStep, type StepJob } from '../commitStep';
 import { getRenditionKey } from '../objectKeys';
 import { openMedia } from '../openMedia';
@@ -14,14 +13,11 @@ import { updateSource } from '../runStore';
 export async function createRendition(context: ServerContext, job: StepJob): Promise<void> {
   const mediaKey = getRenditionKey(job.address);
   const input = await openMedia(context, job, 'audio');
-  const directory = await mkdtemp(join(tmpdir(), 'cuebook-rendition-'));
-  try {
+  await withTemporaryDirectory(async (directory) => {
     const path = join(directory, 'rendition.m4a');
     await writeRendition(context.programs, { ...input, durationMs: getDurationMs(job.run) }, path);
     await context.storage.putObject(mediaKey, createReadStream(path), RENDITION_MIME_TYPE);
-  } finally {
-    await rm(directory, { recursive: true, force: true });
-  }
+  });
   await commitStep(context, job.address, 'rendition', (transaction) => {
     updateSource(context, transaction, job.address, { mediaKey, mimeType: RENDITION_MIME_TYPE });
     return {};

@@ -11,7 +11,6 @@ import { markContentChanged } from '../../content/sourceStore';
 import { chargeUsage, readUser, type Charge } from '../../usage/meters';
 import { commitStep, type StepJob } from '../commitStep';
 import { findFileCaptions } from '../findCaptions';
-import { getOriginalKey } from '../objectKeys';
 import { openMedia } from '../openMedia';
 import { assertLanguageRecognizable, normalizeDurationSec } from '../requirements';
 import type { StepName } from '../run';
@@ -48,10 +47,6 @@ async function inspectFile(context: ServerContext, job: StepJob): Promise<Inspec
   const durationSec = normalizeDurationSec(durationMs / SECOND_MS);
 
   const playableMimeType = job.source.kind === 'file' ? getPlayableMimeType(input.media) : null;
-  if (playableMimeType !== null && playableMimeType !== job.source.mimeType) {
-    // iOS selects its demuxer by Content-Type.
-    await context.storage.setContentType(getOriginalKey(job.address), playableMimeType);
-  }
   return {
     durationMs,
     mimeType: playableMimeType ?? job.source.mimeType,
