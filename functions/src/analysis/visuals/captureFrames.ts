@@ -1,13 +1,18 @@
-import type { FrameKind } from '@cuebook/core/visuals';
-import { execa } from 'execa';
-import type { MediaPrograms } from '../../context';
+import { MINUTE_MS } from '@cuebook/core/time';
+import { describeScene, type SceneDescription } from './describeScene';
+import { detectScenes, getSceneStartMs, type DetectedScene } from './detectScenes';
+import { selectKeyFrames } from './keyFrames';
+import { createTextRecognizer } from './textRecognizer';
+import type { Size, TimeInterval } from './types';
+import { probeVideoStream, type VideoInput } from './videoStream';
 
-export interface TimeInterval {
-  startMs: number;
-  endMs: number;
-}
+/** Of a task's 30 minutes. Frames that are left by then get no OCR. */
+const OCR_DEADLINE_MS = 24 * MINUTE_MS;
+/** Three times the width of a list row's thumbnail, and enough for a card at a glance. */
+const THUMBNAIL_LENGTH = 480;
+const THUMBNAIL_QUALITY = 72;
 
-export interface CapturedFrame {
+export interface CapturedFrame extends SceneDescription, Size {
   /** Start of the first interval; unique within a video. */
   timeMs: number;
   /** Presentation time of `image`. */
@@ -18,42 +23,51 @@ export interface CapturedFrame {
   image: Uint8Array;
   /** JPEG. */
   thumbnail: Uint8Array;
-  width: number;
-  height: number;
-  kind: FrameKind;
-  /** Empty when OCR found no title. */
-  caption: string;
-  text: string;
 }
 
-export interface CaptureOptions {
-  programs: MediaPrograms;
-  /** Must support range requests: it is read more than once. */
-  inputUrl: string;
-  durationMs: number;
+type DescribedScene = DetectedScene & SceneDescription;
+
+async function describeScenes(
+  scenes: DetectedScene[],
+  deadlineMs: number,
+): Promise<DescribedScene[]> {
+  const recognizer = await createTextRecognizer();
+  const emptyRecognizer = { recognizeLines: async () => [] };
+  try {
+    const describedScenes: DescribedScene[] = [];
+    for (const scene of scenes) {
+      const isInTime = performance.now() < deadlineMs;
+      const description = await describeScene(scene, isInTime ? recognizer : emptyRecognizer);
+      describedScenes.push({ ...scene, ...description });
+    }
+    return describedScenes;
+  } finally {
+    await recognizer.terminate();
+  }
 }
 
-/** Yields the frames to keep, ordered by `timeMs`. */
-export async function* captureFrames(options: CaptureOptions): AsyncIterable<CapturedFrame> {
+/** Photographs within a deck are slides. Elsewhere they are camera shots, of which a few suffice. */
+function removeSurplusShots(scenes: DescribedScene[], durationMs: number): DescribedScene[] {
+  const shots = scenes.filter((scene) => scene.kind === 'frame');
+  const isDeck = shots.length <= scenes.length / 2;
+  if (isDeck) return scenes;
+  const keyFrames = selectKeyFrames(shots, durationMs);
+  return scenes.filter((scene) => scene.kind !== 'frame' || keyFrames.includes(scene));
+}
+
+/** Yields one frame per slide, and a few for footage, ordered by `timeMs`. */
+export async function* captureFrames(input: VideoInput): AsyncIterable<CapturedFrame> {
+  const deadlineMs = performance.now() + OCR_DEADLINE_MS;
+  const video = await probeVideoStream(input);
+  if (!video) return;
   const { default: sharp } = await import('sharp');
-  const { stdout: image } = await execa(
-    options.programs.ffmpegPath,
-    ['-v', 'error', '-i', options.inputUrl, '-frames:v', '1', '-f', 'mjpeg', '-'],
-    { encoding: 'buffer' },
-  );
-  const { width, height } = await sharp(image).metadata();
-  const thumbnail = await sharp(image).resize(480).jpeg().toBuffer();
-  const intervals = [{ startMs: 0, endMs: options.durationMs }];
-  yield {
-    timeMs: 0,
-    imageTimeMs: 0,
-    intervals,
-    image,
-    thumbnail,
-    width,
-    height,
-    kind: 'frame',
-    caption: '',
-    text: '',
-  };
+  const scenes = await describeScenes(await detectScenes(video), deadlineMs);
+  for (const scene of removeSurplusShots(scenes, video.durationMs)) {
+    const { view, ...frame } = scene;
+    const thumbnail = await sharp(frame.image)
+      .resize(THUMBNAIL_LENGTH, THUMBNAIL_LENGTH, { fit: 'inside', withoutEnlargement: true })
+      .jpeg({ quality: THUMBNAIL_QUALITY })
+      .toBuffer();
+    yield { ...frame, thumbnail, timeMs: getSceneStartMs(scene), imageTimeMs: view.sample.timeMs };
+  }
 }

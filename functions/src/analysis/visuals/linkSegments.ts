@@ -1,6 +1,7 @@
 import { findIndexAtTime } from '@cuebook/core/time';
 import type { StoredSegment } from '@cuebook/core/transcript';
-import type { CapturedFrame, TimeInterval } from './captureFrames';
+import type { CapturedFrame } from './captureFrames';
+import type { TimeInterval } from './types';
 
 /** Keeps the visuals document of a 5-hour source under Firestore's 1 MiB limit. */
 const MAX_SEGMENTS_PER_FRAME = 100;
