@@ -42,7 +42,6 @@ export interface Microphone {
   openSession(onEnded: (hasError: boolean) => void): Promise<MicrophoneSession>;
 }
 
-export const RECORDING_MIME_TYPE = 'audio/aac';
 export const SILENCE_DB = -160;
 
 /** AAC in ADTS frames stays playable up to the point of a crash; M4A would be unreadable. */

@@ -4,11 +4,7 @@ import { SECOND_MS } from '@cuebook/core/time';
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
 import type { FileStore } from '../../services/fileStore';
-import {
-  RECORDING_MIME_TYPE,
-  type Microphone,
-  type MicrophoneSession,
-} from '../../services/microphone';
+import type { Microphone, MicrophoneSession } from '../../services/microphone';
 import { setRecordingActive } from '../player/audioFocus';
 import type { UploadQueue } from '../uploads/uploadQueue';
 import {
@@ -21,6 +17,7 @@ import {
   collectAudio,
   formatDefaultTitle,
   readDraft,
+  RECORDING_MIME_TYPE,
   removeDraft,
   writeDraft,
   type RecordingDraft,
@@ -52,7 +49,7 @@ interface RecorderOptions {
   uploadQueue: UploadQueue;
 }
 
-export const STATUS_INTERVAL_MS = 125;
+const STATUS_INTERVAL_MS = 125;
 const MAX_DURATION_MS = MAX_DURATION_SEC * SECOND_MS;
 /** The audio is slightly shorter than the clock that ends it. */
 const LIMIT_TOLERANCE_MS = 5 * SECOND_MS;
@@ -67,6 +64,7 @@ export async function openRecorder({
   const getState = (): RecorderState => store.getState().state;
   const setState = (state: RecorderState): void => store.setState({ state });
   let session: MicrophoneSession | null = null;
+  let starting = Promise.resolve();
   let statusTimer: ReturnType<typeof setInterval> | undefined;
 
   async function offerRecording(
@@ -80,7 +78,7 @@ export async function openRecorder({
       const durationMs = audio.durationMs || elapsedMs;
       return setState({ phase: 'stopped', draft, audio: { ...audio, durationMs }, cause });
     }
-    setState({ phase: cause === 'crash' ? 'idle' : 'failed' });
+    if (cause !== 'crash') setState({ phase: 'failed' });
     await removeDraft(userId);
   }
 
@@ -157,7 +155,7 @@ export async function openRecorder({
     return getState().phase === 'stopped';
   }
 
-  async function beginRecording(options: SourceOptions): Promise<void> {
+  async function openSession(options: SourceOptions): Promise<void> {
     setRecordingActive(true);
     session = await microphone.openSession((hasError) => {
       void finishRecording(hasError ? 'error' : 'user');
@@ -170,6 +168,19 @@ export async function openRecorder({
     session.record(MAX_DURATION_MS);
     setState({ phase: 'recording', draft, elapsedMs: 0, levels: [], continuesInBackground });
     statusTimer = setInterval(readStatus, STATUS_INTERVAL_MS);
+  }
+
+  async function startRecording(options: SourceOptions): Promise<void> {
+    setState({ phase: 'busy' });
+    try {
+      // A new draft would replace one whose audio is not yet in the queue.
+      if (await recoverDraft()) return;
+      if (await microphone.requestPermission()) await openSession(options);
+      else setState({ phase: 'denied' });
+    } catch {
+      await closeSession();
+      setState({ phase: 'failed' });
+    }
   }
 
   const editDraft: Recorder['editDraft'] = async (fields) => {
@@ -190,16 +201,8 @@ export async function openRecorder({
 
     async start(options) {
       if ('draft' in getState() || getState().phase === 'busy') return;
-      setState({ phase: 'busy' });
-      try {
-        // The new draft would replace one whose audio is not yet in the queue.
-        if (await recoverDraft()) return;
-        if (await microphone.requestPermission()) await beginRecording(options);
-        else setState({ phase: 'denied' });
-      } catch {
-        await closeSession();
-        setState({ phase: 'failed' });
-      }
+      starting = startRecording(options);
+      await starting;
     },
 
     pause() {
@@ -212,8 +215,13 @@ export async function openRecorder({
     resume() {
       const state = getState();
       if (!isActiveRecording(state)) return;
-      if (!session?.getStatus().isRecording) session?.record(MAX_DURATION_MS - state.elapsedMs);
-      setState({ ...state, phase: 'recording' });
+      try {
+        if (!session?.getStatus().isRecording) session?.record(MAX_DURATION_MS - state.elapsedMs);
+        setState({ ...state, phase: 'recording' });
+      } catch {
+        // A call still holds the microphone.
+        setState({ ...state, phase: 'interrupted' });
+      }
     },
 
     async addMark() {
@@ -236,6 +244,9 @@ export async function openRecorder({
         setState({ phase: 'idle' });
     },
 
-    close: () => finishRecording('user'),
+    async close() {
+      await starting;
+      await finishRecording('user');
+    },
   };
 }

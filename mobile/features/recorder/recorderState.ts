@@ -37,7 +37,7 @@ export function isActiveRecording(state: RecorderState): state is ActiveRecordin
   return state.phase === 'recording' || state.phase === 'paused' || state.phase === 'interrupted';
 }
 
-export const LEVEL_SAMPLE_COUNT = 60;
+const LEVEL_SAMPLE_COUNT = 60;
 /** Room noise lies below this level, speech above it. */
 const NOISE_FLOOR_DB = -55;
 

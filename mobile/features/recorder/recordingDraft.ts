@@ -25,6 +25,8 @@ export interface RecordedAudio {
   durationMs: number;
 }
 
+export const RECORDING_MIME_TYPE = 'audio/aac';
+
 function getDraftKey(userId: string): string {
   return `${getStoragePrefix(userId, 'outbox')}/recordingDraft`;
 }
@@ -52,8 +54,12 @@ export async function collectAudio(
   userId: string,
   draft: RecordingDraft,
 ): Promise<RecordedAudio | null> {
-  const path = `${getStoragePrefix(userId, 'outbox')}/recordings/${draft.id}.aac`;
-  if ((await files.getSize(draft.capturePath)) !== null) await files.move(draft.capturePath, path);
+  const outboxPath = `${getStoragePrefix(userId, 'outbox')}/recordings/${draft.id}.aac`;
+  let path = outboxPath;
+  if ((await files.getSize(draft.capturePath)) !== null) {
+    // A full disk may have no room for the directory. The audio is usable where it is.
+    await files.move(draft.capturePath, outboxPath).catch(() => (path = draft.capturePath));
+  }
   const sizeBytes = await files.getSize(path);
   if (sizeBytes) return { path, sizeBytes, durationMs: await measureAdtsDurationMs(files, path) };
   await files.remove(path);

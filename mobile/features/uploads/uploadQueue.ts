@@ -32,9 +32,12 @@ export interface UploadQueue {
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60_000;
+const MAX_SERVER_ERROR_RETRY_COUNT = 3;
 const NEW_UPLOAD_FIELDS = { mediaKey: null, state: 'pending', failure: null } as const;
 
-function isTransientFailure(error: unknown): boolean {
+/** An internal server error is retried a few times only, so that it cannot block later uploads. */
+function isTransientFailure(error: unknown, retryCount: number): boolean {
+  if (hasErrorCode(error, 'processing_failed')) return retryCount < MAX_SERVER_ERROR_RETRY_COUNT;
   return hasErrorCode(error, 'service_unavailable', 'rate_limited', 'unauthenticated');
 }
 
@@ -67,17 +70,24 @@ export async function openUploadQueue(
     );
   }
 
-  async function processUpload(upload: Upload, signal: AbortSignal): Promise<void> {
-    if (upload.state === 'cancelled') {
+  async function finishCancellation(upload: Upload): Promise<void> {
+    try {
       if (upload.mediaKey) await mediaStore.remove(upload.mediaKey);
-      await removeUploadFiles(files, upload);
-      return uploads.remove(upload.id);
+    } catch (error) {
+      // After a lasting failure the source returns to the Library, where it can be deleted again.
+      if (isTransientFailure(error, retryCount)) throw error;
     }
+    await removeUploadFiles(files, upload);
+    await uploads.remove(upload.id);
+  }
+
+  async function processUpload(upload: Upload, signal: AbortSignal): Promise<void> {
+    if (upload.state === 'cancelled') return finishCancellation(upload);
     try {
       await sendUpload(dependencies, uploads, upload, signal);
     } catch (error) {
       if (signal.aborted) return;
-      if (isTransientFailure(error)) throw error;
+      if (isTransientFailure(error, retryCount)) throw error;
       const code = error instanceof CuebookError ? error.code : 'processing_failed';
       const failure = { code, userMessage: getUserMessage(error) };
       await uploads.update(upload.id, { state: 'failed', failure });

@@ -3,8 +3,8 @@ import { useMutation } from '@tanstack/react-query';
 import { showToast } from '../../components/Toast';
 import { useAccount } from '../../providers/AccountProvider';
 import { useServices } from '../../providers/ServicesProvider';
-import { RECORDING_MIME_TYPE } from '../../services/microphone';
 import { getExportDirectory } from '../offline/downloads';
+import { RECORDING_MIME_TYPE } from '../recorder/recordingDraft';
 import type { Upload } from './upload';
 
 type Recording = Pick<Upload, 'id' | 'title' | 'path'>;
