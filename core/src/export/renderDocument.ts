@@ -129,6 +129,7 @@ ${renderHeader(input)}${renderSections(input, getImageSource)}
 export function renderStandaloneHtml(input: ExportInput, images: FrameImages): string {
   return renderDocument(input, (frame) => {
     const image = images.get(frame.id);
-    return image ? `data:image/jpeg;base64,${fromByteArray(image)}` : null;
+    // Base64 needs no escaping, and scanning megabytes of it would dominate the rendering time.
+    return image ? { markup: `data:image/jpeg;base64,${fromByteArray(image)}` } : null;
   });
 }

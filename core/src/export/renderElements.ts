@@ -5,7 +5,7 @@ import { getMomentUrl } from './exportInput';
 import { joinHtml, markup, type Html } from './html';
 
 /** The `src` of a frame's image, or null when the image is unavailable. */
-export type GetImageSource = (frame: VisualFrame) => string | null;
+export type GetImageSource = (frame: VisualFrame) => Html | string | null;
 
 export function renderTimestamp(source: Source, timeMs: number): Html {
   const url = getMomentUrl(source, timeMs);

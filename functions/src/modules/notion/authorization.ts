@@ -49,12 +49,9 @@ function createExpiredError(message: string): CuebookError {
   });
 }
 
-function parseUnexpiredState(context: ServerContext, snapshot: DocumentSnapshot): StoredState {
-  const stored = snapshot.exists ? storedStateSchema.parse(snapshot.data()) : null;
-  if (!stored || stored.expireAt.toMillis() <= context.getNowMs()) {
-    throw createExpiredError('Parameter state is unknown, used or expired');
-  }
-  return stored;
+function parseState(snapshot: DocumentSnapshot): StoredState {
+  if (!snapshot.exists) throw createExpiredError('Parameter state is unknown or used');
+  return storedStateSchema.parse(snapshot.data());
 }
 
 export async function startAuthorization(
@@ -93,7 +90,7 @@ export async function forwardCallback(
   context: ServerContext,
   { state, code }: { state: string; code?: string },
 ): Promise<string> {
-  const stored = parseUnexpiredState(context, await getStateReference(context, state).get());
+  const stored = parseState(await getStateReference(context, state).get());
   const url = new URL(stored.returnUrl);
   url.searchParams.set('state', state);
   if (code) url.searchParams.set('code', code);
@@ -103,8 +100,11 @@ export async function forwardCallback(
 function consumeState(context: ServerContext, userId: string, state: string): Promise<void> {
   const reference = getStateReference(context, state);
   return context.firestore.runTransaction(async (transaction) => {
-    const stored = parseUnexpiredState(context, await transaction.get(reference));
+    const stored = parseState(await transaction.get(reference));
     if (stored.userId !== userId) throw createExpiredError('Parameter state is of another user');
+    if (stored.expireAt.toMillis() <= context.getNowMs()) {
+      throw createExpiredError('Parameter state has expired');
+    }
     transaction.delete(reference);
   });
 }
