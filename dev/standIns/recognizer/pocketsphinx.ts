@@ -10,7 +10,7 @@ import {
 import { execa, execaSync } from 'execa';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { withTemporaryDirectory } from '../temporaryDirectory';
+import { withTemporaryDirectory } from '@cuebook/functions/media/temporaryDirectory';
 
 const PROGRAM = 'pocketsphinx_batch';
 const FRAME_MS = 10;

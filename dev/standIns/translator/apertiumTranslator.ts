@@ -3,7 +3,7 @@ import type { Translator } from '@cuebook/functions/ports/translator';
 import { execa, execaSync } from 'execa';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { withTemporaryDirectory } from '../temporaryDirectory';
+import { withTemporaryDirectory } from '@cuebook/functions/media/temporaryDirectory';
 
 /** Apertium reorders words within a paragraph, but never across a blank line. */
 const SEGMENT_SEPARATOR = '\n\n';

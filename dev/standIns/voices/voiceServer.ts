@@ -9,7 +9,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { z } from 'zod';
 import { startModelApi, type ListenAddress, type ModelApi } from '../modelApi';
-import { withTemporaryDirectory } from '../temporaryDirectory';
+import { withTemporaryDirectory } from '@cuebook/functions/media/temporaryDirectory';
 
 const FLITE_VOICES: Record<Voice, string> = { A: 'slt', B: 'rms' };
 const ESPEAK_VARIANTS: Record<Voice, string> = { A: 'f3', B: 'm3' };
