@@ -11,8 +11,8 @@ export const podcastLineSchema = citedTextSchema.extend({
 });
 export type PodcastLine = z.infer<typeof podcastLineSchema>;
 
-/** A line before it is spoken. */
-export type ScriptLine = Omit<PodcastLine, 'audioStartMs'>;
+/** The names under which the app and the script present the two voices. */
+export const HOST_NAMES: Record<Voice, string> = { A: 'Ava', B: 'Theo' };
 
 /** A source without this document has the status `none`. */
 export const podcastSchema = z.object({
@@ -21,5 +21,9 @@ export const podcastSchema = z.object({
   script: z.array(podcastLineSchema),
   audioKey: z.string().nullable(),
   durationSec: z.number(),
+  /** Null while the script is being written, then the share of its lines that is spoken. */
+  synthesisProgress: z.number().nullable(),
+  /** The level of equally long spans of the audio, from 0 to 1. */
+  waveform: z.array(z.number()),
 });
 export type Podcast = z.infer<typeof podcastSchema>;

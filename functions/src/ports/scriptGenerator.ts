@@ -1,7 +1,9 @@
 import type { LanguageCode } from '@cuebook/core/languages';
 import type { Notes } from '@cuebook/core/notes';
-import type { ScriptLine } from '@cuebook/core/podcast';
+import type { PodcastLine } from '@cuebook/core/podcast';
 import type { StoredSegment } from '@cuebook/core/transcript';
+
+export type ScriptLine = Pick<PodcastLine, 'voice' | 'text' | 'segmentIds'>;
 
 export interface ScriptRequest {
   title: string;
