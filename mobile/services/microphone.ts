@@ -9,6 +9,7 @@ import {
   setAudioModeAsync,
   type RecordingOptions,
 } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
 
@@ -57,6 +58,8 @@ const RECORDING_OPTIONS: RecordingOptions = {
   web: {},
 };
 
+const KEEP_AWAKE_TAG = 'recording';
+
 const PLAYBACK_MODE = {
   playsInSilentMode: true,
   shouldPlayInBackground: true,
@@ -91,11 +94,14 @@ async function openSession(
       await recorder.stop();
     } finally {
       recorder.release();
+      if (!continuesInBackground) await deactivateKeepAwake(KEEP_AWAKE_TAG);
       await setAudioModeAsync(PLAYBACK_MODE);
     }
   }
 
   try {
+    // Otherwise the screen timeout would pause the recording.
+    if (!continuesInBackground) await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
     await recorder.prepareToRecordAsync();
   } catch (error) {
     await stop();
@@ -111,6 +117,9 @@ async function openSession(
       recorder.record(Platform.OS === 'android' ? { forDuration: remainingMs / SECOND_MS } : {}),
     pause: () => recorder.pause(),
     getStatus() {
+      // On iOS the status can say "recording" after a call has taken the microphone. `record` would
+      // then do nothing, so the status is corrected by pausing.
+      if (!recorder.isRecording && recorder.getStatus().isRecording) recorder.pause();
       const { isRecording, durationMillis, metering = SILENCE_DB } = recorder.getStatus();
       return { isRecording, durationMs: durationMillis, levelDb: metering };
     },

@@ -63,7 +63,7 @@ export function RecorderControls({
           {...MAIN_BUTTON}
           icon="microphone"
           label="Record"
-          isDisabled={phase === 'busy'}
+          isDisabled={phase === 'starting'}
           onPress={() => void recorder.start(defaultOptions)}
         />
       )}

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenHeader } from '../../components/Headers';
@@ -42,6 +42,10 @@ function RecorderContent(): ReactElement {
   switch (state?.phase) {
     case 'denied':
       return <MicrophoneDenied />;
+    case 'stopping':
+      return (
+        <ActivityIndicator size="large" aria-label="Finishing the recording" className="flex-1" />
+      );
     case 'stopped':
       return <SaveRecording recording={state} />;
     case 'savedAtLimit':

@@ -111,7 +111,7 @@ export async function openRecorder({
   async function finishRecording(cause: StopCause): Promise<void> {
     const state = getState();
     if (!isActiveRecording(state)) return;
-    setState({ phase: 'busy' });
+    setState({ phase: 'stopping' });
     try {
       await offerRecording(state.draft, (await closeSession()) ? cause : 'error', state.elapsedMs);
       const stopped = getState();
@@ -123,7 +123,7 @@ export async function openRecorder({
       }
     } catch {
       // The phone's storage failed. The persisted draft is offered again by the next `start`.
-      if (getState().phase === 'busy') setState({ phase: 'failed' });
+      if (getState().phase === 'stopping') setState({ phase: 'failed' });
     }
   }
 
@@ -171,7 +171,7 @@ export async function openRecorder({
   }
 
   async function startRecording(options: SourceOptions): Promise<void> {
-    setState({ phase: 'busy' });
+    setState({ phase: 'starting' });
     try {
       // A new draft would replace one whose audio is not yet in the queue.
       if (await recoverDraft()) return;
@@ -200,7 +200,7 @@ export async function openRecorder({
     stop: () => finishRecording('user'),
 
     async start(options) {
-      if ('draft' in getState() || getState().phase === 'busy') return;
+      if ('draft' in getState() || ['starting', 'stopping'].includes(getState().phase)) return;
       starting = startRecording(options);
       await starting;
     },

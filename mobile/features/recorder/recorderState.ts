@@ -26,8 +26,8 @@ export interface StoppedRecording {
 }
 
 export type RecorderState =
-  /** `failed`: the microphone did not start or recorded nothing. `busy`: it is starting or stopping. */
-  | { phase: 'idle' | 'denied' | 'failed' | 'busy' }
+  /** `failed`: the microphone did not start or recorded nothing. */
+  | { phase: 'idle' | 'starting' | 'stopping' | 'denied' | 'failed' }
   /** The recording reached the duration limit and was saved without asking. */
   | { phase: 'savedAtLimit'; title: string }
   | ActiveRecording
