@@ -49,7 +49,7 @@ async function attemptStep(
     if (typeof step === 'number') await processChunk(context, job, step);
     else await STEP_FUNCTIONS[step](context, job);
   } catch (error) {
-    if (error instanceof ObsoleteTaskError) return;
+    if (error instanceof ObsoleteTaskError || hasErrorCode(error, 'not_found')) return;
     // The step's input may have vanished because the attempt ended or a duplicate finished first.
     const currentJob = await readJob(context, job.address);
     if (!currentJob || isStepFinished(currentJob.run, step)) return;
