@@ -41,7 +41,7 @@ export function LiveWaveform({ marks, isLive }: { marks: Mark[]; isLive: boolean
       accessible
       role="img"
       aria-label="Microphone level"
-      className="max-h-[200px] min-h-20 flex-1"
+      className="flex-1"
       onLayout={(event) => setSize(event.nativeEvent.layout)}
     >
       {width > 0 && (

@@ -1,5 +1,6 @@
+import { clsx } from 'clsx';
 import { useRef, useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { SectionHeader } from '../../components/Headers';
 import { Icon } from '../../components/Icon';
@@ -67,6 +68,8 @@ export function RecordingView(): ReactElement {
   const editDraft = useEditDraft();
   const [isEditingOptions, setIsEditingOptions] = useState(false);
   const markScrollView = useRef<ScrollView>(null);
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   const marks = draft?.marks ?? [];
 
   return (
@@ -86,32 +89,38 @@ export function RecordingView(): ReactElement {
           />
         )}
       </View>
-      <ElapsedTime variant="timer" adjustsFontSizeToFit className="px-4 pt-5 text-center" />
-      <Hint />
-      <LiveWaveform marks={marks} isLive={phase === 'recording'} />
-      <View className="flex-1 px-4">
-        <SectionHeader
-          title="Marked moments"
-          detail={marks.length > 0 ? String(marks.length) : undefined}
-        />
-        <ScrollView
-          ref={markScrollView}
-          onContentSizeChange={() => marks.length > 0 && markScrollView.current?.scrollToEnd()}
-          keyboardShouldPersistTaps="handled"
-          className="rounded-card"
-        >
-          <MarkList marks={marks} onChange={(nextMarks) => editDraft({ marks: nextMarks })} />
-          {marks.length === 0 && (
-            <View className="flex-row items-center gap-3 rounded-card bg-surface p-3.5">
-              <Icon name="bookmarkAdd" color="accent" />
-              <Text variant="callout" color="textSecondary" className="flex-1">
-                Hear something important? Mark it, and find it in your notes later.
-              </Text>
-            </View>
-          )}
-        </ScrollView>
+      <View className={clsx('flex-1', isLandscape && 'flex-row')}>
+        <View className={isLandscape ? 'flex-1' : 'h-[46%]'}>
+          <ElapsedTime variant="timer" adjustsFontSizeToFit className="px-4 pt-5 text-center" />
+          <Hint />
+          <LiveWaveform marks={marks} isLive={phase === 'recording'} />
+        </View>
+        <View className="flex-1">
+          <View className="flex-1 px-4">
+            <SectionHeader
+              title="Marked moments"
+              detail={marks.length > 0 ? String(marks.length) : undefined}
+            />
+            <ScrollView
+              ref={markScrollView}
+              onContentSizeChange={() => marks.length > 0 && markScrollView.current?.scrollToEnd()}
+              keyboardShouldPersistTaps="handled"
+              className="rounded-card"
+            >
+              <MarkList marks={marks} onChange={(nextMarks) => editDraft({ marks: nextMarks })} />
+              {marks.length === 0 && (
+                <View className="flex-row items-center gap-3 rounded-card bg-surface p-3.5">
+                  <Icon name="bookmarkAdd" color="accent" />
+                  <Text variant="callout" color="textSecondary" className="flex-1">
+                    Hear something important? Mark it, and find it in your notes later.
+                  </Text>
+                </View>
+              )}
+            </ScrollView>
+          </View>
+          <RecorderControls phase={phase} isActive={draft !== null} />
+        </View>
       </View>
-      <RecorderControls phase={phase} isActive={draft !== null} />
       {draft && (
         <BottomSheet
           isOpen={isEditingOptions}

@@ -1,0 +1,97 @@
+import { readFile } from 'node:fs/promises';
+import type { Page } from 'playwright-core';
+import { generateSampleLibrary } from '../../samples/sampleLibrary';
+import { SAMPLE_DIRECTORY } from '../../stack/paths';
+import type { Preview } from '../preview';
+import type { ScenarioContext } from '../scenario';
+
+/** Makes the sample interview the browser's microphone input. */
+async function playSampleAsMicrophone(page: Page): Promise<void> {
+  const interview = (await generateSampleLibrary(SAMPLE_DIRECTORY)).at(-1);
+  if (!interview) throw new Error('The sample library is empty');
+  const dataUrl = `data:${interview.mimeType};base64,${await readFile(interview.mediaPath, 'base64')}`;
+  await page.evaluate(`void (navigator.mediaDevices.getUserMedia = async () => {
+    const audio = new Audio(${JSON.stringify(dataUrl)});
+    await audio.play();
+    return audio.captureStream();
+  })`);
+}
+
+function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+async function markMoment(page: Page, note: string): Promise<void> {
+  await pressButton(page, 'Mark moment');
+  await pressButton(page, /Add a note/);
+  await page.getByRole('textbox', { name: 'Note' }).fill(note);
+  await pressButton(page, 'Save');
+}
+
+async function captureRecording({
+  page,
+  capture,
+  captureNarrow,
+  setOnline,
+}: Preview): Promise<void> {
+  await pressButton(page, 'Record');
+  await page.getByText('00:03').waitFor();
+  await capture('recorder-empty');
+  await markMoment(page, 'Why she switched apps');
+  await markMoment(page, 'Quote for the report');
+  await page
+    .getByText(/00:1[2-9]/)
+    .first()
+    .waitFor();
+  await pressButton(page, 'Mark moment');
+  await capture('recorder-recording');
+  await captureNarrow('recorder-recording');
+  await setOnline(false);
+  await capture('recorder-offline');
+  await setOnline(true);
+  await pressButton(page, 'Pause');
+  await capture('recorder-paused');
+  await pressButton(page, 'Resume');
+  await pressButton(page, 'Minimize');
+  await capture('recorder-minimized');
+  await pressButton(page, /Open the recorder/);
+  await pressButton(page, 'Stop');
+  await page.getByLabel('Recording name').fill('Interview with Priya');
+  await capture('recorder-save');
+  await captureNarrow('recorder-save');
+}
+
+export async function captureScreens({
+  createAccount,
+  openPreview,
+}: ScenarioContext): Promise<void> {
+  const preview = await openPreview(await createAccount());
+  const { page } = preview;
+  await preview.navigate('/record');
+  await preview.capture('recorder-ready');
+  await pressButton(page, 'Record');
+  await page.getByText('Turn on the microphone').waitFor();
+  await preview.capture('recorder-denied');
+  await preview.captureNarrow('recorder-denied');
+  await preview.goBack();
+
+  await playSampleAsMicrophone(page);
+  await captureRecording(preview);
+  await preview.setOnline(false);
+  await pressButton(page, 'Save and create notes');
+  await page.getByText("Uploads when you're online").waitFor();
+  await preview.capture('upload-offline');
+
+  const spentPreview = await openPreview(await createAccount({ minutesUsedThisMonth: 120 }));
+  await playSampleAsMicrophone(spentPreview.page);
+  await pressButton(spentPreview.page, 'Record');
+  await spentPreview.page.getByText('00:04').waitFor();
+  await markMoment(spentPreview.page, 'On the exam');
+  await pressButton(spentPreview.page, 'Stop');
+  await spentPreview.page.getByText('It will stay on this phone').waitFor();
+  await spentPreview.capture('recorder-over-limit');
+  await pressButton(spentPreview.page, 'Save on this phone');
+  await spentPreview.page.getByText('Kept on this phone').click();
+  await spentPreview.page.getByText('Needs 1 minute').waitFor();
+  await spentPreview.capture('upload-kept');
+}
