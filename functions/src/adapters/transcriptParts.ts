@@ -98,7 +98,7 @@ export function splitIntoParts(
 /** Removes the IDs that `part` does not contain, and the items that are left without any. */
 export function keepSupportedItems<Item extends { segmentIds: string[] }>(
   items: Item[],
-  part: TranscriptPart,
+  part: Pick<TranscriptPart, 'segmentIds'>,
 ): Item[] {
   return items
     .map((item) => ({
@@ -112,7 +112,7 @@ export function keepSupportedItems<Item extends { segmentIds: string[] }>(
 export function requireCitations<Output>(
   schema: z.ZodType<Output>,
   getItems: (output: Output) => { segmentIds: string[] }[],
-  part: TranscriptPart,
+  part: Pick<TranscriptPart, 'segmentIds'>,
 ): z.ZodType<Output> {
   return schema.refine((output) => {
     const items = getItems(output);

@@ -1,25 +1,28 @@
 import type { LanguageCode } from '@cuebook/core/languages';
+import { extractTerms } from '@cuebook/core/search/tokenizer';
 import { DAY_MS } from '@cuebook/core/time';
 import { getSpeakerName, type Speaker } from '@cuebook/core/transcript';
 import type { ActionItemDraft } from '../../ports/noteGenerator';
 import { capitalizeText } from './cleanSentence';
 import { createWordPattern, getCuePattern } from './cues';
 import type { Sentence } from './sentences';
-import { getContentTerms, getOverlap } from './sentenceScores';
+import { getOverlap } from './sentenceScores';
+import { isConversation } from './speakerTurns';
 
 const MAX_TASK_WORD_COUNT = 30;
-const MAX_DOMINANT_SPEAKER_SHARE = 0.8;
-/** Speaker changes per sentence. A lecture with two presenters has far fewer. */
-const MIN_TURN_RATE = 0.08;
+/** A verb and its object. */
+const MIN_TASK_TERM_COUNT = 2;
 const MAX_OVERLAP = 0.7;
 
 const ENGLISH_DEADLINES =
-  '(?:the )?next (?:meeting|time|session|class|sprint)|(?:the )?end of (?:the |this |next )?(?:day|week|month|quarter)|tonight|this (?:afternoon|evening)|(?:January|February|March|April|June|July|August|September|October|November|December) \\d{1,2}(?:st|nd|rd|th)?';
+  '(?<=(?:by|for|before|until|at) )(?:the )?next (?:meeting|time|session|class|sprint)|(?:the )?end of (?:the |this |next )?(?:day|week|month|quarter)|tonight|this (?:afternoon|evening)|(?:January|February|March|April|June|July|August|September|October|November|December) \\d{1,2}(?:st|nd|rd|th)?';
 /** Verbs of work that happens after the conversation, unlike "show", "explain" or "think". */
 const ENGLISH_TASK_PATTERN =
-  /^(?:send|e-?mail|write|draft|prepare|schedule|book|call|contact|check|confirm|update|fix|review|follow up|look into|find out|set up|arrange|organi[sz]e|circulate|submit|order|finish|investigate|work on|be working on|take care of|get back to|reach out|talk to|speak to|post|publish|upload|provide|invite|file)\b/i;
+  /^(?:send|e-?mail|write|draft|prepare|schedule|book|call(?! out)|contact|check|confirm|update|fix|review|follow up|look into|find out|set up|arrange|organi[sz]e|circulate|submit|order|finish(?! this meeting)|investigate|work on|be working on|take care of|get back to|reach out|talk to|speak to|post|publish|upload|provide|invite|file)\b/i;
 const ENGLISH_NARRATION_PATTERN =
-  /^(?:not|never|be(?! working)|see|say|tell you|show|explain|talk about|think|imagine|guess|know|understand|remember|believe|come|go (?:through|over|back)|start|give you|cover|discuss|mention)\b/i;
+  /^(?:not|never|continue|be(?! working)|see|say|tell you|show|explain|talk about|think|imagine|guess|know|understand|remember|believe|come|go (?:through|over|back)|start|give you|cover|discuss|mention)\b/i;
+const ENGLISH_AFTERTHOUGHT_PATTERN =
+  /(?:,| and,?| so| but| because)+ (?:obviously, )?(?:I|we|you|if|it|that's|there)\b.*$/;
 const ENGLISH_ADVERBS =
   '(?:(?:just|also|then|please|definitely|certainly|probably|try (?:to|and)|go ahead and) )*';
 const ENGLISH_REQUEST =
@@ -43,21 +46,6 @@ function createDeadlinePattern(language: LanguageCode): RegExp {
   ];
   // Korean attaches "until" to the date.
   return createWordPattern(`(?:${alternatives.join('|')})(?:까지)?`, language);
-}
-
-/** True when several people take turns and none of them does nearly all the talking. */
-function isConversation(sentences: Sentence[]): boolean {
-  const countsBySpeaker = new Map<string | null, number>();
-  for (const { speakerId } of sentences) {
-    countsBySpeaker.set(speakerId, (countsBySpeaker.get(speakerId) ?? 0) + 1);
-  }
-  const turnCount = sentences.filter(
-    ({ speakerId }, index) => speakerId !== sentences[index - 1]?.speakerId,
-  ).length;
-  return (
-    Math.max(...countsBySpeaker.values()) <= MAX_DOMINANT_SPEAKER_SHARE * sentences.length &&
-    turnCount >= MIN_TURN_RATE * sentences.length
-  );
 }
 
 interface Task {
@@ -107,8 +95,13 @@ function createEnglishTaskFinder(
       const task = text
         .slice(match.index + match[0].length)
         .replace(adverbPattern, '')
+        .replace(ENGLISH_AFTERTHOUGHT_PATTERN, '')
         .replace(/(?:,? please)?[.?!]*$/, '');
-      if (ENGLISH_NARRATION_PATTERN.test(task) || task.split(' ').length < 3) continue;
+      if (
+        ENGLISH_NARRATION_PATTERN.test(task) ||
+        extractTerms(task, 'en').length < MIN_TASK_TERM_COUNT
+      )
+        continue;
       return {
         text: capitalizeText(task, 'en'),
         ownerSpeakerId,
@@ -139,7 +132,7 @@ export function findActionItems(
   const items: { sentence: Sentence; draft: ActionItemDraft }[] = [];
 
   for (const [index, sentence] of sentences.entries()) {
-    if (sentence.words.length > MAX_TASK_WORD_COUNT || getContentTerms(sentence).size < 2) continue;
+    if (sentence.words.length > MAX_TASK_WORD_COUNT) continue;
     const reply = sentences
       .slice(index + 1, index + 3)
       .find(({ speakerId }) => speakerId !== sentence.speakerId);

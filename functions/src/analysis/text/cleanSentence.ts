@@ -13,7 +13,7 @@ const REPETITION_PATTERN =
 /** Repeating a word is grammar in these languages: plurals, emphasis, reflexive pronouns. */
 const REDUPLICATING_LANGUAGES: LanguageCode[] = ['id', 'ms', 'vi', 'hi', 'tr', 'ko', 'fr', 'de'];
 const ENGLISH_HEDGE_PATTERN =
-  /, (?:you know|I mean|like|I think|I guess|say|sort of|kind of|basically|actually|right),|(?<!\b(?:do|did|if|as|that|what|let)) you know(?= (?:the|a|an|we|it|I|like|you)\b)| I mean\b(?! (?:is|by|that)\b)|(?<!\b(?:a|the|this|that|what|some|any|one|which|same|every|each|different|new)) (?:sort|kind) of\b|, (?:right|okay|you know|yeah)(?=[.?]$)\??/giu;
+  /, (?:you know|I mean|like|I think|I guess|say|sort of|kind of|basically|actually|right),|(?<!\b(?:do|did|if|as|that|what|let)) you know(?= (?:the|a|an|we|it|I|like|you)\b)| (?:actually|basically)(?= [a-z])| I mean\b(?! (?:is|by|that)\b)|(?<!\b(?:a|the|this|that|what|some|any|one|which|same|every|each|different|new)) (?:sort|kind) of\b|, (?:right|okay|you know|yeah)(?=[.?]$)\??/giu;
 /** A word that was cut off before its full form, as in "the m microphone". */
 const ENGLISH_WORD_FRAGMENT_PATTERN = /(?<=^| )(?:[b-hj-z]|th|wh|sh|[a-z]{1,4}-)(?= )/g;
 
@@ -53,7 +53,9 @@ export function createSentenceCleaner(language: LanguageCode): (text: string) =>
       .replace(fillerPattern, (match, word: string) => (/^\p{Lu}{2,}$/u.test(word) ? match : ''))
       .replace(/\s+/g, ' ');
     if (language === 'en') text = removeEnglishDisfluencies(text).replace(/ +/g, ' ');
-    if (removesRepetitions) text = text.replace(REPETITION_PATTERN, '$1');
+    // The second pass finds a repetition that the first one uncovers.
+    if (removesRepetitions)
+      text = text.replace(REPETITION_PATTERN, '$1').replace(REPETITION_PATTERN, '$1');
     text = text
       .replace(openerPattern, '')
       .replace(/ (?=[,.](?: |$))/g, '')

@@ -7,13 +7,15 @@ import { getCuePattern } from './cues';
 import type { KeyPhrase, PhraseOccurrence } from './keyPhrases';
 import { getCardCount, getPartCount } from './noteLengths';
 import type { Sentence } from './sentences';
-import { countTerms, createFormScorer, getContentTerms, scoreContent } from './sentenceScores';
+import { countTerms, createFormScorer, scoreContent } from './sentenceScores';
 
 /** A card is read months later without its context, so its sentence must be cleaner than a note's. */
-const MIN_FORM_SCORE = 0.55;
+const MIN_FORM_SCORE = 0.65;
 /** Content words that must remain beside the blank to point to the answer. */
 const MIN_CLUE_COUNT = 3;
-const MIN_ANSWER_SPECIFICITY = 0.35;
+const MIN_ANSWER_SPECIFICITY = 0.45;
+const DEFINED_TERM_BOOST = 1.5;
+const COMPOUND_BOOST = 1.3;
 /** Cards that score less than this share of the source's best are left out. */
 const MIN_SCORE_SHARE = 0.2;
 
@@ -31,15 +33,32 @@ function isAnswerable(
   const otherWords = sentence.words.filter((word) => word.end <= start || word.start >= end);
   return (
     isComplete &&
+    // The phrase is part of a name such as "web.xml".
+    !/\w\.$/.test(sentence.text.slice(0, start)) &&
+    !/^\.\w/.test(sentence.text.slice(end)) &&
     !otherWords.some(({ term }) => phrase.terms.includes(term)) &&
-    getContentTerms(sentence).size - phrase.terms.length >= MIN_CLUE_COUNT
+    sentence.termWeights.size - phrase.terms.length >= MIN_CLUE_COUNT
+  );
+}
+
+/** High for a specific, recurring term, above all one that its sentence defines. */
+function scoreAnswer(phrase: KeyPhrase, { sentence, start, end }: PhraseOccurrence): number {
+  const isDefined =
+    /\b(?:called|known as)(?: an?| the)? "?$/.test(sentence.text.slice(0, start)) ||
+    (/^(?:(?:an?|the) )?$/i.test(sentence.text.slice(0, start)) &&
+      /^ (?:is|are|was|means)\b/.test(sentence.text.slice(end)));
+  return (
+    phrase.specificity *
+    phrase.score ** 0.35 *
+    (isDefined ? DEFINED_TERM_BOOST : 1) *
+    (phrase.terms.length > 1 ? COMPOUND_BOOST : 1)
   );
 }
 
 /** Hides one key term in each of the sentences that say the most about such a term. */
 export function createClozeCards(transcript: AnalyzedTranscript): CardDraft[] {
   const { language, durationMs, sections, sentences } = transcript;
-  const scoreForm = createFormScorer(language);
+  const scoreForm = createFormScorer(sentences, language);
   const transitionPattern = getCuePattern('transition', language);
   const termCounts = countTerms(sentences);
   // The app shows the source's title on the card.
@@ -63,7 +82,7 @@ export function createClozeCards(transcript: AnalyzedTranscript): CardDraft[] {
           .map((occurrence) => ({
             phrase,
             occurrence,
-            score: scoreSentence(occurrence.sentence) * Math.sqrt(phrase.score),
+            score: scoreSentence(occurrence.sentence) * scoreAnswer(phrase, occurrence),
           })),
       )
       .filter(({ score }) => score > 0)

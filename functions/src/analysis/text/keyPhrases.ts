@@ -102,12 +102,12 @@ function scoreCandidate(
   const specificity = words.reduce((sum, word) => sum + word.specificity, 0);
   // Words that are adjacent once can be an accident; a repeated sequence is a term.
   const isCompound = words.length > 1 && sourceCount > 1;
-  const phraseWeight = isCompound ? specificity + 0.5 : specificity / words.length;
+  const phraseWeight = isCompound ? specificity + 0.3 : specificity / words.length;
   const isAnnounced = [...sentences].some(({ text }) => transitionPattern.test(text));
   return (
     phraseWeight *
-    (sentences.size - 0.5) ** 0.7 *
-    Math.sqrt(occurrences.length / sourceCount) *
+    (sentences.size - 0.5) ** 0.8 *
+    (occurrences.length / sourceCount) ** 0.7 *
     (0.3 + 0.7 * completeShare) *
     (isAnnounced ? 1.4 : 1)
   );

@@ -11,8 +11,6 @@ import {
 import type { Sentence } from './sentences';
 import { countTerms, createFormScorer, getOverlap, scoreContent } from './sentenceScores';
 
-export const K = { early: 0.5, announce: 1.3, overlap: 0.5, local: 0.5, pow: 1 };
-
 export interface KeySentences {
   overview: Sentence[];
   keyPoints: Sentence[];
@@ -26,10 +24,25 @@ interface ScoredSentence {
 
 /** A sentence that shares more of its content words with a selected one is a repeat. */
 const MAX_OVERLAP = 0.7;
-/** Below this form score a sentence is a fragment, which is selected only as a last resort. */
+/** Below this form score a sentence is a fragment, which is never selected. */
 const MIN_FORM_SCORE = 0.25;
+/** The share of its score that a sentence loses when a selected one has all its content words. */
+const OVERLAP_PENALTY = 0.7;
+/** The weight of a term's frequency in its section, as against that in the whole source. */
+const SECTION_WEIGHT = 0.4;
 const CANDIDATE_COUNT = 200;
-const MIN_CLOSING_WEIGHT = 0.75;
+/** Score factors. Speakers state their subject early, often with an announcement. */
+const BOOSTS = {
+  titleTerm: 1.5,
+  slideTerm: 1.3,
+  opening: 1.5,
+  announcement: 1.6,
+  subjectStatement: 4,
+};
+const ENGLISH_SUBJECT_PATTERN =
+  /\b(?:(?:this|today['’]s|our|the) (?:[\w-]+ ){0,2}(?:meeting|talk|lecture|session|episode|lesson|video)|agenda|today,? (?:we|I)|(?:goal|aim|purpose) (?:of|is))\b/i;
+const MIN_INSIGHT_FORM_SCORE = 0.5;
+const MIN_CLOSING_SCORE = 1.1;
 
 function sortByTime(sentences: Sentence[]): Sentence[] {
   return sentences.sort((first, second) => first.startMs - second.startMs);
@@ -61,8 +74,8 @@ function selectSentences(
     candidates = candidates.filter(({ overlap }) => overlap <= MAX_OVERLAP);
     const [best] = candidates.sort(
       (first, second) =>
-        second.score * (1 - K.overlap * second.overlap) -
-        first.score * (1 - K.overlap * first.overlap),
+        second.score * (1 - OVERLAP_PENALTY * second.overlap) -
+        first.score * (1 - OVERLAP_PENALTY * first.overlap),
     );
     if (!best) break;
     result.push(best.sentence);
@@ -80,12 +93,13 @@ function selectSentences(
 /** Selects the sentences of the overview, the key points and the insights, without repeats. */
 export function selectKeySentences(transcript: AnalyzedTranscript): KeySentences {
   const { language, durationMs, sections, sentences } = transcript;
-  const scoreForm = createFormScorer(language);
+  const scoreForm = createFormScorer(sentences, language);
   const formScores = new Map(sentences.map((sentence) => [sentence, scoreForm(sentence)]));
   const sourceCounts = countTerms(sentences);
   const titleTerms = new Set(extractTerms(transcript.title, language));
   const transitionPattern = getCuePattern('transition', language);
   const reasoningPattern = getCuePattern('reasoning', language);
+
   const selectedSentences: Sentence[] = [];
 
   function scoreSentences(
@@ -101,14 +115,20 @@ export function selectKeySentences(transcript: AnalyzedTranscript): KeySentences
   }
 
   const getSourceWeight = (term: string): number =>
-    Math.log(1 + (sourceCounts.get(term) ?? 0)) ** K.pow * (titleTerms.has(term) ? 1.5 : 1);
+    Math.log(1 + (sourceCounts.get(term) ?? 0)) * (titleTerms.has(term) ? BOOSTS.titleTerm : 1);
 
   function selectOverview(): Sentence[] {
     const firstStartMs = sentences[0]?.startMs ?? 0;
-    // Speakers state their subject early, often with an announcement.
-    const getBoost = ({ startMs, text }: Sentence): number =>
-      (1 + K.early * Math.exp((-5 * (startMs - firstStartMs)) / Math.max(1, durationMs))) *
-      (transitionPattern.test(text) ? K.announce : 1);
+    function getBoost({ startMs, text }: Sentence): number {
+      const earliness = Math.exp((-5 * (startMs - firstStartMs)) / Math.max(1, durationMs));
+      const openingBoost = ENGLISH_SUBJECT_PATTERN.test(text)
+        ? BOOSTS.subjectStatement
+        : BOOSTS.opening;
+      return (
+        (1 + (openingBoost - 1) * earliness) *
+        (transitionPattern.test(text) ? BOOSTS.announcement : 1)
+      );
+    }
     const scoredSentences = scoreSentences(sentences, getSourceWeight, getBoost);
     return selectSentences(
       scoredSentences,
@@ -121,11 +141,11 @@ export function selectKeySentences(transcript: AnalyzedTranscript): KeySentences
     const sectionCounts = countTerms(section.sentences);
     const slideTerms = new Set(section.frames.flatMap(({ text }) => extractTerms(text, language)));
     const getTermWeight = (term: string): number =>
-      (K.local * Math.log(1 + (sectionCounts.get(term) ?? 0)) +
-        (1 - K.local) * getSourceWeight(term)) *
-      (slideTerms.has(term) ? 1.3 : 1);
+      (SECTION_WEIGHT * Math.log(1 + (sectionCounts.get(term) ?? 0)) +
+        (1 - SECTION_WEIGHT) * getSourceWeight(term)) *
+      (slideTerms.has(term) ? BOOSTS.slideTerm : 1);
     const scoredSentences = scoreSentences(section.sentences, getTermWeight, ({ text }) =>
-      transitionPattern.test(text) ? 0.7 : 1,
+      transitionPattern.test(text) ? 1 / BOOSTS.announcement : 1,
     );
     const count = getPartCount(getKeyPointCount(durationMs), section.durationMs, durationMs);
     return selectSentences(scoredSentences, count, selectedSentences);
@@ -137,12 +157,16 @@ export function selectKeySentences(transcript: AnalyzedTranscript): KeySentences
     const scoredSentences = scoreSentences(
       sentences.filter(({ startMs }) => startMs >= closingStartMs),
       (term) => 1 + 1 / (sourceCounts.get(term) ?? 1),
-    ).filter(({ score }) => score >= MIN_CLOSING_WEIGHT);
+    ).filter(({ score }) => score >= MIN_CLOSING_SCORE);
     return selectSentences(scoredSentences, 1, selectedSentences);
   }
 
   function selectInsights(): Sentence[] {
-    const reasons = sentences.filter(({ text }) => reasoningPattern.test(text));
+    const reasons = sentences.filter(
+      (sentence) =>
+        reasoningPattern.test(sentence.text) &&
+        (formScores.get(sentence) ?? 0) >= MIN_INSIGHT_FORM_SCORE,
+    );
     const scoredSentences = scoreSentences(reasons, getSourceWeight);
     return selectSentences(scoredSentences, getInsightCount(durationMs), selectedSentences);
   }

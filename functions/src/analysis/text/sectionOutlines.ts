@@ -3,6 +3,7 @@ import { foldText } from '@cuebook/core/search/tokenizer';
 import type { SectionDraft, Statement } from '../../ports/noteGenerator';
 import type { AnalyzedSection, AnalyzedTranscript } from './analyzeTranscript';
 import { capitalizeText } from './cleanSentence';
+import { getCuePattern } from './cues';
 import { selectDistinctPhrases, type KeyPhrase } from './keyPhrases';
 import { getTopicCount } from './noteLengths';
 
@@ -10,7 +11,32 @@ const MAX_TITLE_LENGTH = 44;
 const MAX_SLIDE_TITLE_LENGTH = 60;
 const FALLBACK_WORD_COUNT = 5;
 /** A second phrase joins the title when it scores at least this share of the first. */
-const MIN_SECOND_PHRASE_SHARE = 0.5;
+const MIN_SECOND_PHRASE_SHARE = 0.4;
+
+const INTRODUCTION_TITLES: Record<LanguageCode, string> = {
+  en: 'Introduction',
+  zh: '引言',
+  ja: 'はじめに',
+  ko: '소개',
+  es: 'Introducción',
+  fr: 'Introduction',
+  de: 'Einführung',
+  pt: 'Introdução',
+  it: 'Introduzione',
+  ru: 'Введение',
+  ar: 'مقدمة',
+  hi: 'परिचय',
+  id: 'Pendahuluan',
+  ms: 'Pengenalan',
+  vi: 'Giới thiệu',
+  th: 'บทนำ',
+  tr: 'Giriş',
+  nl: 'Inleiding',
+  pl: 'Wprowadzenie',
+  uk: 'Вступ',
+  sv: 'Inledning',
+  cs: 'Úvod',
+};
 
 interface SlideTitle extends Statement {
   timeMs: number;
@@ -37,7 +63,11 @@ function getSlideTitles({ frames, segments }: AnalyzedSection): SlideTitle[] {
 }
 
 function createPhraseTitle(phrases: KeyPhrase[], language: LanguageCode): string | null {
-  const [first, second] = selectDistinctPhrases(phrases, 2);
+  // A title must hold for the whole section, so frequency counts more than it does for a topic.
+  const rankedPhrases = phrases
+    .map((phrase) => ({ ...phrase, score: phrase.score * phrase.occurrences.length ** 0.15 }))
+    .sort((a, b) => b.score - a.score);
+  const [first, second] = selectDistinctPhrases(rankedPhrases, 2);
   if (!first) return null;
   if (!second || second.score < MIN_SECOND_PHRASE_SHARE * first.score) return first.text;
   const getStartMs = (phrase: KeyPhrase): number => phrase.occurrences[0]?.sentence.startMs ?? 0;
@@ -46,6 +76,19 @@ function createPhraseTitle(phrases: KeyPhrase[], language: LanguageCode): string
     .map(({ text }) => text);
   const title = new Intl.ListFormat(language).format(texts);
   return title.length <= MAX_TITLE_LENGTH ? title : first.text;
+}
+
+/** True when the first section opens with a greeting and is much shorter than the average. */
+function hasIntroduction(sections: AnalyzedSection[], language: LanguageCode): boolean {
+  const [first] = sections;
+  if (!first) return false;
+  const meanDurationMs =
+    sections.reduce((sum, { durationMs }) => sum + durationMs, 0) / sections.length;
+  const courtesyPattern = getCuePattern('courtesy', language);
+  return (
+    first.durationMs < 0.7 * meanDurationMs &&
+    first.segments.slice(0, 3).some(({ text }) => courtesyPattern.test(text))
+  );
 }
 
 function getOpeningWords({ sentences, segments }: AnalyzedSection): string {
@@ -80,12 +123,15 @@ export function outlineSections({
   const isUnused = ({ text }: { text: string }): boolean => !usedTexts.has(foldText(text));
   const markUsed = ({ text }: { text: string }): void => void usedTexts.add(foldText(text));
 
-  return sections.map((section) => {
+  return sections.map((section, index) => {
     const slideTitles = getSlideTitles(section);
     const phrases = section.keyPhrases.filter(isUnused);
     const title = capitalizeText(
       section.title ??
         slideTitles.find(isUnused)?.text ??
+        (index === 0 && hasIntroduction(sections, language)
+          ? INTRODUCTION_TITLES[language]
+          : null) ??
         createPhraseTitle(phrases, language) ??
         getOpeningWords(section),
       language,

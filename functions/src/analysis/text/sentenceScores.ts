@@ -1,83 +1,118 @@
 import type { LanguageCode } from '@cuebook/core/languages';
 import { getCuePattern } from './cues';
 import type { Sentence } from './sentences';
+import { countBySpeaker } from './speakerTurns';
 
-export const Q = {
-  sourcePow: 0.5,
-  lenPow: 0.5,
+/** A sentence's form score is the product of the factors of its properties. */
+const FORM_FACTORS = {
+  question: 0.3,
+  interruption: 0.5,
+  courtesy: 0.3,
   emphasis: 1.3,
-  definition: 1.3,
-  personal: 0.85,
-  dangling: 0.55,
-  fluency: 2,
-  density: 0.5,
-  spec: 0.3,
+  minorSpeaker: 0.6,
+  noMainClause: 0.4,
+  danglingStart: 0.55,
+  danglingEnd: 0.3,
+  pronounStart: 0.9,
+  definition: 1.2,
+  /** Per occurrence. */
+  deixis: 0.85,
 };
 
 const MIN_WORD_COUNT = 6;
+const MIN_CONTENT_TERM_COUNT = 3;
 const MAX_READABLE_WORD_COUNT = 30;
+/** A speaker with a smaller share of the main speaker's sentences is a host or asks questions. */
+const MIN_SPEAKER_SHARE = 0.15;
+/** A main verb that comes later usually belongs to a subordinate clause of a fragment. */
+const MAX_SUBJECT_WORD_COUNT = 10;
 
 const QUESTION_PATTERN = /[?？؟]["'”’]?$/;
-const INTERRUPTION_PATTERN = /--|—$|\.\.\.|…/;
+const INTERRUPTION_PATTERN = /--|—$|\.\.\.|…|^[^"]*"[^"]*$/;
 /** Openings that depend on the previous sentence. */
 const ENGLISH_DANGLING_START_PATTERN =
-  /^(?:it|that|this|these|those|they|he|she|him|her|his|their|its|which|because|here|there (?:it|you)|to|of|like|such|whereas|even|not|just|plus|as (?:well|opposed)|same)\b/i;
+  /^(?:it|that|this|these|those|they|he|she|him|her|his|their|its|which|because|here|there (?:it|you)|to|of|like|such|whereas|maybe|\w+ing that|even|not|just|plus|as (?:well|opposed)|same|all (?:this|that)|(?:an)?other|step \w+)\b/i;
 const ENGLISH_DANGLING_END_PATTERN =
   /\b(?:the|a|an|and|or|but|so|of|because|if|which|is|are|your|our|their|we|I|like|than|very)\W*$/i;
 /** Words that refer to the speaker, the room or the screen instead of the subject. */
 const ENGLISH_DEIXIS_PATTERN =
-  /\b(?:I|me|my|here|this|these|guys?|stuff|things?|something|whatever|maybe|probably|dunno|slides?|just|like|bit)\b/gi;
+  /\b(?:I|me|my|here|this|these|guys?|stuff|things?|something|whatever|maybe|probably|dunno|slides?|just|bit|you (?:can )?see|gonna|et cetera|shown|mentioned|say(?:ing)?)\b/gi;
 const ENGLISH_DEFINITION_PATTERN =
-  /^(?:(?:an?|the) )?(?:[\w-]+ ){1,4}(?:is|are|means|has|have|provides?|allows?|lets?|makes?) /i;
-const ENGLISH_PRONOUN_START_PATTERN = /^(?:I|we|you|there|what|if|when|let)\b/i;
+  /^(?:(?:an?|the) )?(?:[\w'-]+ ){1,4}(?:is|are|was|were|means|has|have|provides?|allows?|lets?|makes?) /i;
+const ENGLISH_PRONOUN_START_PATTERN = /^(?:I|we|you|what|let)\b/i;
+const ENGLISH_SUBORDINATE_START_PATTERN =
+  /^(?:if|when|once|although|while|since|instead|after|before|as)\b/i;
 
-function scoreEnglishForm({ text, words }: Sentence): number {
-  const hasVerb = words.some(({ partOfSpeech }) => ['verb', 'auxiliary'].includes(partOfSpeech));
-  const isDefinition =
-    ENGLISH_DEFINITION_PATTERN.test(text) && !ENGLISH_PRONOUN_START_PATTERN.test(text);
+/** False for a noun phrase such as "Other regions that have to do with fear". */
+function hasMainClause({ text, words }: Sentence): boolean {
+  const verbIndexes = words.flatMap(({ partOfSpeech, text: word }, index) => {
+    const isVerb =
+      partOfSpeech === 'auxiliary' || (partOfSpeech === 'verb' && !word.endsWith('ing'));
+    const isSubordinate =
+      /^(?:to|that|which|who|what)$/i.test(words[index - 1]?.text ?? '') && index > 1;
+    const continuesVerb = words[index - 1]?.partOfSpeech === 'auxiliary';
+    return isVerb && !isSubordinate && !continuesVerb && index > 0 ? [index] : [];
+  });
+  const [firstVerbIndex = Infinity] = verbIndexes;
+  if (ENGLISH_SUBORDINATE_START_PATTERN.test(text))
+    return verbIndexes.length > 1 || /^instead/i.test(text);
+  const subject = text.slice(0, words[firstVerbIndex]?.start);
+  const isParenthetical = /, which\b.*,/.test(text);
   return (
-    (hasVerb ? 1 : 0.2) *
-    (ENGLISH_DANGLING_START_PATTERN.test(text) ? Q.dangling : isDefinition ? Q.definition : 1) *
-    (ENGLISH_DANGLING_END_PATTERN.test(text) ? 0.3 : 1) *
-    Q.personal ** (text.match(ENGLISH_DEIXIS_PATTERN)?.length ?? 0)
+    isParenthetical ||
+    (firstVerbIndex <= MAX_SUBJECT_WORD_COUNT && !/ (?:that|which|what)\b|,.*,/.test(subject))
   );
 }
 
-/** Returns a function that rates how well a sentence reads on its own: about 1 for a clean one. */
-export function createFormScorer(language: LanguageCode): (sentence: Sentence) => number {
+function scoreEnglishOpening(text: string): number {
+  if (ENGLISH_DANGLING_START_PATTERN.test(text)) return FORM_FACTORS.danglingStart;
+  if (ENGLISH_PRONOUN_START_PATTERN.test(text)) return FORM_FACTORS.pronounStart;
+  return ENGLISH_DEFINITION_PATTERN.test(text) ? FORM_FACTORS.definition : 1;
+}
+
+function scoreEnglishForm(sentence: Sentence): number {
+  const { text } = sentence;
+  return (
+    (hasMainClause(sentence) ? 1 : FORM_FACTORS.noMainClause) *
+    scoreEnglishOpening(text) *
+    (ENGLISH_DANGLING_END_PATTERN.test(text) ? FORM_FACTORS.danglingEnd : 1) *
+    FORM_FACTORS.deixis ** (text.match(ENGLISH_DEIXIS_PATTERN)?.length ?? 0)
+  );
+}
+
+/**
+ * Returns a function that rates how well one of `sentences` reads on its own: about 1 for a clean
+ * statement.
+ */
+export function createFormScorer(
+  sentences: Sentence[],
+  language: LanguageCode,
+): (sentence: Sentence) => number {
   const emphasisPattern = getCuePattern('emphasis', language);
   const courtesyPattern = getCuePattern('courtesy', language);
+  const speakerCounts = countBySpeaker(sentences);
+  const minSpeakerCount = MIN_SPEAKER_SHARE * Math.max(...speakerCounts.values());
   return (sentence) => {
-    const { text, words, fluency } = sentence;
+    const { text, words, fluency, speakerId } = sentence;
     return (
       Math.min(1, words.length / MIN_WORD_COUNT) ** 3 *
+      Math.min(1, sentence.termWeights.size / MIN_CONTENT_TERM_COUNT) ** 2 *
       Math.min(1, MAX_READABLE_WORD_COUNT / words.length) *
-      Math.min(1, fluency + 0.1) ** Q.fluency *
-      (QUESTION_PATTERN.test(text) ? 0.3 : 1) *
-      (INTERRUPTION_PATTERN.test(text) ? 0.5 : 1) *
-      (courtesyPattern.test(text) ? 0.3 : 1) *
-      (emphasisPattern.test(text) ? Q.emphasis : 1) *
+      Math.min(1, fluency + 0.1) ** 2 *
+      (QUESTION_PATTERN.test(text) ? FORM_FACTORS.question : 1) *
+      (INTERRUPTION_PATTERN.test(text) ? FORM_FACTORS.interruption : 1) *
+      (courtesyPattern.test(text) ? FORM_FACTORS.courtesy : 1) *
+      (emphasisPattern.test(text) ? FORM_FACTORS.emphasis : 1) *
+      ((speakerCounts.get(speakerId) ?? 0) < minSpeakerCount ? FORM_FACTORS.minorSpeaker : 1) *
       (language === 'en' ? scoreEnglishForm(sentence) : 1)
     );
   };
 }
 
-/** The distinct content words of a sentence, with their specificity. */
-export function getContentTerms({ words }: Sentence): Map<string, number> {
-  return new Map(
-    words
-      .filter(({ specificity }) => specificity > 0)
-      .map(({ term, specificity, partOfSpeech }) => [
-        term,
-        (Q.spec + (1 - Q.spec) * specificity) * (partOfSpeech === 'noun' ? 1 : 0.6),
-      ]),
-  );
-}
-
 /** For each term, the number of sentences that contain it. */
 export function countTerms(sentences: Sentence[]): Map<string, number> {
   const counts = new Map<string, number>();
-  for (const term of sentences.flatMap((sentence) => [...getContentTerms(sentence).keys()])) {
+  for (const term of sentences.flatMap((sentence) => [...sentence.termWeights.keys()])) {
     counts.set(term, (counts.get(term) ?? 0) + 1);
   }
   return counts;
@@ -85,16 +120,16 @@ export function countTerms(sentences: Sentence[]): Map<string, number> {
 
 /** High for a sentence that is dense in specific terms of high `getTermWeight`. */
 export function scoreContent(sentence: Sentence, getTermWeight: (term: string) => number): number {
-  const terms = getContentTerms(sentence);
+  const terms = sentence.termWeights;
   let weight = 0;
   for (const [term, specificity] of terms) weight += specificity * getTermWeight(term);
-  return weight / (sentence.words.length + 4) ** Q.lenPow;
+  return weight / Math.sqrt(sentence.words.length + 4);
 }
 
 /** The share of the shorter sentence's content words that the other one also has. */
 export function getOverlap(first: Sentence, second: Sentence): number {
-  const firstTerms = getContentTerms(first);
-  const secondTerms = getContentTerms(second);
+  const firstTerms = first.termWeights;
+  const secondTerms = second.termWeights;
   const sharedCount = [...firstTerms.keys()].filter((term) => secondTerms.has(term)).length;
   const termCount = Math.min(firstTerms.size, secondTerms.size);
   return termCount === 0 ? Number(first.text === second.text) : sharedCount / termCount;

@@ -9,6 +9,8 @@ import { createStopWordTagger, type Word } from './words';
 export interface Sentence {
   text: string;
   words: Word[];
+  /** The weight of each distinct content word, by term. */
+  termWeights: Map<string, number>;
   /** The share of the spoken text that cleaning kept; low for hesitant speech. */
   fluency: number;
   speakerId: string | null;
@@ -89,6 +91,18 @@ function splitIntoClauses(text: string, words: Word[], openerPattern: RegExp): s
   return [...clauses, text.slice(offset)];
 }
 
+/** Specific words and nouns say the most about a sentence's subject. */
+function weighTerms(words: Word[]): Map<string, number> {
+  return new Map(
+    words
+      .filter(({ specificity }) => specificity > 0)
+      .map(({ term, specificity, partOfSpeech }) => [
+        term,
+        (0.3 + 0.7 * specificity) * (partOfSpeech === 'noun' ? 1 : 0.5),
+      ]),
+  );
+}
+
 /** Returns a function that turns consecutive segments into cleaned, tagged sentences. */
 export async function loadSentenceParser(
   language: LanguageCode,
@@ -97,11 +111,15 @@ export async function loadSentenceParser(
   const cleanSentence = createSentenceCleaner(language);
   const openerPattern = getCuePattern('opener', language);
 
+  function analyzeText(text: string): Pick<Sentence, 'text' | 'words' | 'termWeights'> {
+    const words = tagWords(text);
+    return { text, words, termWeights: weighTerms(words) };
+  }
+
   function parseSentence({ text: spokenText, segments }: SpokenSentence): Sentence[] {
     const text = cleanSentence(spokenText);
     const sentence = {
-      text,
-      words: tagWords(text),
+      ...analyzeText(text),
       fluency: text.length / spokenText.length,
       speakerId: segments[0]?.speakerId ?? null,
       startMs: segments[0]?.startMs ?? 0,
@@ -110,7 +128,7 @@ export async function loadSentenceParser(
     if (sentence.words.length <= MAX_SENTENCE_WORD_COUNT) return [sentence];
     return splitIntoClauses(text, sentence.words, openerPattern)
       .map(cleanSentence)
-      .map((clause) => ({ ...sentence, text: clause, words: tagWords(clause) }));
+      .map((clause) => ({ ...sentence, ...analyzeText(clause) }));
   }
 
   return (segments) =>

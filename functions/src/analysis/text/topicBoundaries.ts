@@ -1,29 +1,25 @@
 import type { LanguageCode } from '@cuebook/core/languages';
 import { extractTerms } from '@cuebook/core/search/tokenizer';
-import { findIndexAtTime, MINUTE_MS, SECOND_MS } from '@cuebook/core/time';
+import { MINUTE_MS, SECOND_MS } from '@cuebook/core/time';
 import type { StoredSegment } from '@cuebook/core/transcript';
-import { getCuePattern } from './cues';
+import { scoreBoundaryCues } from './boundaryCues';
+import { isConversation } from './speakerTurns';
 
-export const P = {
-  lex: 0.15,
-  mu: 1,
-  spk: 0.03,
-  spkMu: 20,
-  penalty: 6,
-  len: 2,
-  target: 1.4,
-  transition: 3,
-  opener: 1,
-  turn: 1,
-  courtesy: 1,
-  slide: 4,
-  pause: 2,
-  short: 0,
-};
+// Scores are log odds. The weights were chosen on QMSum's training split.
+const TERM_COHESION_WEIGHT = 0.45;
+const SPEAKER_COHESION_WEIGHT = 0.015;
+/** Pseudo-counts per second of a typical section. More of them make a single term matter less. */
+const TERM_PRIOR_RATE = 8;
+const SPEAKER_PRIOR_STRENGTH = 20;
+const DURATION_WEIGHT = 1.5;
+/** The cost of one more section in a monologue, and in a conversation, which has more cues. */
+const SECTION_COSTS = { monologue: 6, conversation: 16.5 };
 
-const MIN_SECTION_DURATION_MS = 30 * SECOND_MS;
+/** A typical section takes this many minutes per square root of the source's minutes. */
+const TYPICAL_DURATION_FACTOR = 1.5;
+const HALF_HOUR_MS = 30 * MINUTE_MS;
 const MAX_DURATION_RATIO = 3;
-const LONG_PAUSE_MS = 3 * SECOND_MS;
+const MIN_SECTION_DURATION_MS = 30 * SECOND_MS;
 
 /** A sequence of symbols per segment, such as its terms, with symbols numbered from 0. */
 interface SymbolStream {
@@ -68,42 +64,6 @@ function createCohesionScorer(stream: SymbolStream): (segmentIndex: number) => n
   };
 }
 
-/** The evidence that each segment starts a section, apart from the change of vocabulary. */
-function scoreBoundaryCues(
-  segments: StoredSegment[],
-  slideTimesMs: number[],
-  language: LanguageCode,
-): number[] {
-  const transitionPattern = getCuePattern('transition', language);
-  const openerPattern = getCuePattern('opener', language);
-  const courtesyPattern = getCuePattern('courtesy', language);
-  const midpoints = segments.map(({ startMs, endMs }) => ({ startMs: (startMs + endMs) / 2 }));
-  const slideIndexes = new Set(
-    slideTimesMs.map((timeMs) => findIndexAtTime(midpoints, timeMs) + 1),
-  );
-  const turnEndsMs = segments.map(({ endMs }) => endMs);
-  for (let index = segments.length - 2; index >= 0; index -= 1) {
-    const continuesTurn = segments[index]?.speakerId === segments[index + 1]?.speakerId;
-    if (continuesTurn) turnEndsMs[index] = turnEndsMs[index + 1] ?? 0;
-  }
-  return segments.map((segment, index) => {
-    const previous = segments[index - 1];
-    if (!previous) return 0;
-    const pauseMs = Math.max(0, segment.startMs - previous.endMs);
-    return (
-      P.transition * Number(transitionPattern.test(segment.text)) +
-      P.opener * Number(segment.text.search(openerPattern) === 0) +
-      P.courtesy * Number(courtesyPattern.test(previous.text)) +
-      P.thanks * Number(courtesyPattern.test(segment.text)) +
-      P.near * Number(transitionPattern.test(segments[index + 1]?.text ?? '')) +
-      (P.turn + P.longTurn * Math.min(1, ((turnEndsMs[index] ?? 0) - segment.startMs) / 30000)) *
-        Number(segment.speakerId !== previous.speakerId) +
-      P.slide * Number(slideIndexes.has(index)) +
-      P.pause * Math.min(1, pauseMs / LONG_PAUSE_MS)
-    );
-  });
-}
-
 /**
  * The indexes of the segments that start a section, beginning with 0. Dynamic programming finds
  * the division that maximizes the cohesion of words and speakers, cues and a duration prior.
@@ -119,31 +79,39 @@ export function findTopicBoundaries(
     speechOffsetsMs.push((speechOffsetsMs.at(-1) ?? 0) + Math.max(1, endMs - startMs));
   }
   const speechDurationMs = speechOffsetsMs.at(-1) ?? 0;
-  const typicalDurationMs = P.target * Math.sqrt(speechDurationMs * MINUTE_MS);
+  const typicalDurationMs = TYPICAL_DURATION_FACTOR * Math.sqrt(speechDurationMs * MINUTE_MS);
 
   const termsBySegment = segments.map(({ text }) => extractTerms(text, language));
-  const termStream = createSymbolStream(termsBySegment, (P.mu * typicalDurationMs) / 1000);
+  const termStream = createSymbolStream(
+    termsBySegment,
+    (TERM_PRIOR_RATE * typicalDurationMs) / SECOND_MS,
+  );
   const speakerStream = createSymbolStream(
     termsBySegment.map((terms, index) => terms.map(() => segments[index]?.speakerId ?? '')),
-    P.spkMu,
+    SPEAKER_PRIOR_STRENGTH,
   );
   const cueScores = scoreBoundaryCues(segments, slideTimesMs, language);
-  const penalty =
-    P.penalty * Math.min(1, Math.sqrt(speechDurationMs / (60 * MINUTE_MS)) ** P.short);
+  // A short source has less evidence for each boundary.
+  const sectionCost =
+    SECTION_COSTS[isConversation(segments) ? 'conversation' : 'monologue'] *
+    Math.min(1, Math.sqrt(speechDurationMs / HALF_HOUR_MS));
 
   // Entry `end` describes the best division of the segments before index `end`.
   const bestScores = new Float64Array(segments.length + 1).fill(-Infinity, 1);
   const lastSectionStarts = new Int32Array(segments.length + 1);
   for (let start = 0; start < segments.length; start += 1) {
-    const startScore = (bestScores[start] ?? 0) + (cueScores[start] ?? 0) - penalty;
+    const startScore = (bestScores[start] ?? 0) + (cueScores[start] ?? 0) - sectionCost;
     if (startScore === -Infinity) continue;
     const scoreTerms = createCohesionScorer(termStream);
     const scoreSpeakers = createCohesionScorer(speakerStream);
     for (let end = start + 1; end <= segments.length; end += 1) {
-      const cohesion = P.lex * scoreTerms(end - 1) + P.spk * scoreSpeakers(end - 1);
+      const cohesion =
+        TERM_COHESION_WEIGHT * scoreTerms(end - 1) +
+        SPEAKER_COHESION_WEIGHT * scoreSpeakers(end - 1);
       const durationMs = (speechOffsetsMs[end] ?? 0) - (speechOffsetsMs[start] ?? 0);
       if (durationMs < MIN_SECTION_DURATION_MS) continue;
-      const score = startScore + cohesion - P.len * Math.log(durationMs / typicalDurationMs) ** 2;
+      const score =
+        startScore + cohesion - DURATION_WEIGHT * Math.log(durationMs / typicalDurationMs) ** 2;
       if (score > (bestScores[end] ?? 0)) {
         bestScores[end] = score;
         lastSectionStarts[end] = start;
