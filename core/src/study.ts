@@ -4,6 +4,17 @@ import { HOUR_MS } from './time';
 /** Stands for the answer in the question of a cloze card. */
 export const CLOZE_BLANK = '_____';
 
+/** The text around the first blank, which users may type as any run of three or more underscores. */
+export function splitCloze(question: string): { before: string; after: string } | null {
+  const blank = /_{3,}/.exec(question);
+  return (
+    blank && {
+      before: question.slice(0, blank.index),
+      after: question.slice(blank.index + blank[0].length),
+    }
+  );
+}
+
 /** `id` starts with the source's ID, so it is unique within an account. */
 export const cardSchema = z.object({
   id: z.string(),

@@ -1,7 +1,7 @@
 import type { Source } from '@cuebook/core/source';
 import type { Card, CardEdit, Deck, Review } from '@cuebook/core/study';
-import { DAY_MS } from '@cuebook/core/time';
-import { differenceInCalendarDays, endOfDay } from 'date-fns';
+import { DAY_MS, formatCount } from '@cuebook/core/time';
+import { differenceInCalendarDays, endOfDay, isSameDay } from 'date-fns';
 import { formatInterval, replayReviews, type MemoryState } from './schedule';
 
 /** A generated card with the user's edit and reviews applied. */
@@ -95,4 +95,13 @@ export function formatDueDay(dueAt: number, nowMs: number): string {
   const dayCount = differenceInCalendarDays(dueAt, nowMs);
   if (dayCount <= 0) return 'today';
   return dayCount === 1 ? 'tomorrow' : `in ${formatInterval(dayCount * DAY_MS)}`;
+}
+
+/** `Next up: 4 cards tomorrow.` */
+export function describeNextReview(cards: StudyCard[], nowMs: number): string {
+  const dueTimes = cards.filter(({ isRemoved }) => !isRemoved).map(getDueAt);
+  const nextDueAt = dueTimes.reduce((earliest, dueAt) => Math.min(earliest, dueAt), Infinity);
+  if (nextDueAt === Infinity) return 'No cards are left to review.';
+  const cardCount = dueTimes.filter((dueAt) => isSameDay(dueAt, nextDueAt)).length;
+  return `Next up: ${formatCount(cardCount, 'card')} ${formatDueDay(nextDueAt, nowMs)}.`;
 }

@@ -22,7 +22,6 @@ export function useSession({ cards, isLoading }: StudyData): StudySession {
   const { addReview, deleteReview } = useReviewEdits();
   const [session, setSession] = useState<Session | null>(null);
   const dueCards = selectDueCards(cards, Date.now());
-  if (!session && !isLoading && dueCards.length > 0) setSession(createSession(dueCards));
 
   // A card can be removed, or its source deleted, during the session.
   const cardsById = new Map(
@@ -33,6 +32,8 @@ export function useSession({ cards, isLoading }: StudyData): StudySession {
   );
   const totalCount = session?.cardIds.filter((id) => cardsById.has(id)).length ?? 0;
   const lastReview = session?.reviews.at(-1);
+  const isIdle = pendingCards.length === 0 && !lastReview;
+  if (isIdle && !isLoading && dueCards.length > 0) setSession(createSession(dueCards));
 
   return {
     session,
