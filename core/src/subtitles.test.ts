@@ -208,6 +208,8 @@ describe('invalid files', () => {
     ['a legacy encoding', createSrt([[0, 1000, 'caf\ufffd']]), 'UTF-8'],
     ['only music', createSrt([[0, 1000, '[Music]']]), 'no spoken lines'],
     ['a damaged time', '1\n00:00:01,000 --> 00:0O:02,000\nHi', 'Line 2'],
+    ['too many lines', createSrt([[0, 1000, 'a\n'.repeat(150_000)]]), 'more lines'],
+    ['too many sentences', createSrt([[0, 1000, 'Hi. '.repeat(20_001)]]), 'more lines'],
     ['an oversized file', 'a'.repeat(MAX_SUBTITLE_SIZE_BYTES + 1), 'larger than 2 MB'],
   ])('names the cause for %s', (_name, text, cause) => {
     expect(getUserMessage(() => parseSubtitles(text))).toContain(cause);

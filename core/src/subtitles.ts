@@ -12,6 +12,18 @@ const END_TOLERANCE_MS = 10 * SECOND_MS;
 const MIN_COVERED_SHARE = 0.5;
 const MAX_UNCOVERED_MS = 120 * SECOND_MS;
 
+/** Five hours of speech stay well below both limits. */
+const MAX_LINE_COUNT = 150_000;
+const MAX_SENTENCE_COUNT = 20_000;
+
+function checkCount(name: string, count: number, maxCount: number): void {
+  if (count <= maxCount) return;
+  throw createSubtitleError(
+    `Subtitle ${name} ${count} exceeds ${maxCount}`,
+    'These subtitles have more lines than 5 hours of speech. Choose another file.',
+  );
+}
+
 export function checkSubtitleSize(sizeBytes: number): void {
   if (sizeBytes <= MAX_SUBTITLE_SIZE_BYTES) return;
   throw createSubtitleError(
@@ -38,7 +50,9 @@ export function parseSubtitles(text: string): TimedText[] {
       'This file has no subtitle times. Choose an SRT or VTT file.',
     );
   }
+  checkCount('line count', text.split(/\r\n?|\n/).length, MAX_LINE_COUNT);
   const sentences = mergeSentences(readSpeakers(readCues(text)));
+  checkCount('sentence count', sentences.length, MAX_SENTENCE_COUNT);
   if (sentences.length === 0) {
     throw createSubtitleError(
       'Subtitle text has no cue with speech',

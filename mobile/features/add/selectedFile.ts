@@ -20,7 +20,7 @@ export interface SelectedFile {
 }
 
 function getBaseName({ name }: ExternalFile): string {
-  return name.replace(/\.[a-z0-9]{2,5}$/i, '');
+  return name.replace(/\.(?!\d+$)[a-z0-9]{2,5}$/i, '');
 }
 
 export function getFileTitle(file: ExternalFile): string {
