@@ -1,0 +1,58 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { useColors } from '../../theme/useColors';
+import type { Link } from './mindMapLayout';
+
+const TRUNK_WIDTH = 3;
+const TWIG_WIDTH = 2;
+/** Android draws an SVG into a bitmap, so the rest of a long link is a plain view. */
+const MAX_BEND_HEIGHT = 140;
+
+/** A Bézier curve from a parent to a child. A section's link leaves the root vertically. */
+export const MindMapLink = memo(function MindMapLink({ link }: { link: Link }): ReactElement {
+  const { node, from, to } = link;
+  const color = useColors()[node.color];
+  const isTrunk = node.depth === 1;
+  const strokeWidth = isTrunk ? TRUNK_WIDTH : TWIG_WIDTH;
+  const bendHeight = Math.min(isTrunk ? MAX_BEND_HEIGHT : Infinity, Math.abs(from.y - to.y));
+  const bendY = to.y + Math.sign(from.y - to.y) * bendHeight;
+  const middleX = (from.x + to.x) / 2;
+  const controlPoints = isTrunk
+    ? `${from.x} ${(bendY + 3 * to.y) / 4} ${from.x} ${to.y}`
+    : `${middleX} ${bendY} ${middleX} ${to.y}`;
+  const left = from.x - strokeWidth;
+  const top = Math.min(bendY, to.y) - strokeWidth;
+  const width = to.x - from.x + 2 * strokeWidth;
+  const height = bendHeight + 2 * strokeWidth;
+  return (
+    <>
+      {isTrunk && (
+        <View
+          className="absolute"
+          style={{
+            left: from.x - strokeWidth / 2,
+            top: Math.min(from.y, bendY),
+            width: strokeWidth,
+            height: Math.abs(from.y - bendY),
+            backgroundColor: color,
+          }}
+        />
+      )}
+      <Svg
+        width={width}
+        height={height}
+        viewBox={`${left} ${top} ${width} ${height}`}
+        style={{ position: 'absolute', left, top }}
+      >
+        <Path
+          d={`M${from.x} ${bendY}C${controlPoints} ${to.x} ${to.y}`}
+          fill="none"
+          stroke={color}
+          strokeWidth={strokeWidth}
+          strokeLinecap="round"
+        />
+      </Svg>
+    </>
+  );
+});
