@@ -13,6 +13,7 @@ export const ENTRY_KINDS = [
   'slide',
   'summary',
   'bookmark',
+  'speaker',
   'title',
 ] as const;
 export const entryKindSchema = z.enum(ENTRY_KINDS);
@@ -26,7 +27,7 @@ export const SUMMARY_LABELS = {
   chapter: 'Chapter',
 } as const;
 
-/** One searchable piece of text: a segment, a slide, a line of the notes, a bookmark or the title. */
+/** One searchable piece of text: a segment, a slide, a line of the notes, a bookmark, a name or the title. */
 export interface SearchEntry {
   kind: EntryKind;
   text: string;
@@ -93,6 +94,11 @@ export function buildSearchDocument(
       kind: 'bookmark',
       text: note,
       startMs,
+    })),
+    ...content.speakers.map(({ id, displayName }): SearchEntry => ({
+      kind: 'speaker',
+      text: displayName ?? '',
+      startMs: segments.find(({ speakerId }) => speakerId === id)?.startMs ?? 0,
     })),
     { kind: 'title', text: source.title, startMs: 0 },
   ];

@@ -22,9 +22,8 @@ export function getPositionKind(position: number): EntryKind {
   return ENTRY_KINDS[Math.floor(position / POSITIONS_PER_KIND)] ?? 'title';
 }
 
-export interface WordLocations {
-  wordPositions: WordPositions;
-  /** The position of the first word of each entry of the document. */
+export interface LocatedDocument extends SearchDocument {
+  /** The position of the first word of each entry. */
   entryPositions: number[];
 }
 
@@ -32,7 +31,7 @@ export interface WordLocations {
 export function locateWords(
   document: SearchDocument,
   shouldTokenize: (entry: SearchEntry) => boolean = () => true,
-): WordLocations {
+): { document: LocatedDocument; wordPositions: WordPositions } {
   const wordPositions: WordPositions = new Map();
   const entryPositions: number[] = [];
   let position = 0;
@@ -51,5 +50,5 @@ export function locateWords(
     }
     if (!isSpeechKind(entry.kind)) position += ENTRY_GAP;
   }
-  return { wordPositions, entryPositions };
+  return { document: { ...document, entryPositions }, wordPositions };
 }

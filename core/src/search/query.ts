@@ -12,12 +12,15 @@ export interface QueryWord {
 /** Words that must be consecutive: one word, a quoted phrase, or a run of an unspaced script. */
 export interface Clause {
   words: QueryWord[];
-  /** An optional clause is a stop word: it affects neither matching nor the shortlist. */
+  /** An optional clause is a stop word: it is highlighted, but a result need not contain it. */
   isRequired: boolean;
 }
 
 /** Also the length of the prefix that selects an index shard. */
 export const MIN_PREFIX_LENGTH = 3;
+
+/** Later words are ignored, which bounds the index reads of one search. */
+export const MAX_QUERY_WORD_COUNT = 24;
 
 const QUOTE_PATTERN = /["“”„«»「」]/;
 
@@ -40,6 +43,10 @@ function toQueryWords(group: Token[], match: QueryWord['match']): QueryWord[] {
   });
 }
 
+function isBeingTyped(part: string, group: Token[]): boolean {
+  return group.some(({ word, end }) => end === part.length && word.length >= MIN_PREFIX_LENGTH);
+}
+
 /**
  * The language whose stop words apply to `words`. `languages` is in order of preference; a later
  * one needs two stop words, so the German "war" does not drop out of "cold war".
@@ -55,29 +62,46 @@ export function detectQueryLanguage(
   return languages[counts.indexOf(Math.max(...counts))] ?? 'auto';
 }
 
+/** `IT`, `WHO` and the letter in `vitamin d` fold to stop words but are meant as search terms. */
+export function isAbbreviation(text: string, { start, end }: Token): boolean {
+  const original = text.slice(start, end);
+  if (/^[dmst]$/i.test(original)) return !/['’]/.test(text.charAt(start - 1) + text.charAt(end));
+  return /^[A-Z]{2,}$/.test(original) && text !== text.toUpperCase();
+}
+
+function parseUnquotedPart(part: string, language: SpokenLanguage, isLast: boolean): Clause[] {
+  return groupOverlappingTokens(tokenizeText(part)).map((group) => ({
+    words: toQueryWords(group, isLast && isBeingTyped(part, group) ? 'prefix' : 'stem'),
+    isRequired: group.some(
+      (token) =>
+        isUnspacedWord(token.word) ||
+        !isStopWord(token.word, language) ||
+        isAbbreviation(part, token),
+    ),
+  }));
+}
+
+/** `isLast` means that the closing quote is not typed yet. */
+function parseQuotedPart(part: string, isLast: boolean): Clause[] {
+  const words = groupOverlappingTokens(tokenizeText(part)).flatMap((group) =>
+    toQueryWords(group, isLast && isBeingTyped(part, group) ? 'prefix' : 'exact'),
+  );
+  return words.length > 0 ? [{ words, isRequired: true }] : [];
+}
+
 /** Parses the text of a search field. The last word is a prefix until a separator follows it. */
 export function parseQuery(text: string, languages: readonly SpokenLanguage[]): Clause[] {
+  const tokens = tokenizeText(text);
   const language = detectQueryLanguage(
-    tokenizeText(text).map(({ word }) => word),
+    tokens.map(({ word }) => word),
     languages,
   );
-  const parts = text.split(QUOTE_PATTERN);
-  const clauses = parts.flatMap((part, partIndex): Clause[] => {
-    const isQuoted = partIndex % 2 === 1;
-    const wordGroups = groupOverlappingTokens(tokenizeText(part)).map((group) => {
-      const lastToken = group.at(-1);
-      const isBeingTyped =
-        partIndex === parts.length - 1 &&
-        lastToken?.end === part.length &&
-        lastToken.word.length >= MIN_PREFIX_LENGTH;
-      if (isBeingTyped) return toQueryWords(group, 'prefix');
-      return toQueryWords(group, isQuoted ? 'exact' : 'stem');
-    });
-    if (isQuoted) return wordGroups.length ? [{ words: wordGroups.flat(), isRequired: true }] : [];
-    return wordGroups.map((words) => ({
-      words,
-      isRequired: words.some(({ word }) => isUnspacedWord(word) || !isStopWord(word, language)),
-    }));
+  const parts = text.slice(0, tokens[MAX_QUERY_WORD_COUNT]?.start).split(QUOTE_PATTERN);
+  const clauses = parts.flatMap((part, index) => {
+    const isLast = index === parts.length - 1;
+    return index % 2 === 1
+      ? parseQuotedPart(part, isLast)
+      : parseUnquotedPart(part, language, isLast);
   });
   if (clauses.length === 0 || clauses.some((clause) => clause.isRequired)) return clauses;
   // Stop words alone, as in `to be or not to be`, are a phrase.

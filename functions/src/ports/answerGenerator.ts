@@ -1,4 +1,5 @@
 import type { Passage, Retrieval } from '../analysis/retrieval/passage';
+import type { QuestionText } from '../analysis/retrieval/question';
 
 /** An earlier question of the thread with the answer that it got. */
 export interface Exchange {
@@ -19,8 +20,8 @@ export interface AnswerParagraph {
 }
 
 export interface AnswerGenerator {
-  /** The text to search for: the question, completed from the conversation when it is a follow-up. */
-  resolveQuestion(conversation: Conversation): Promise<string>;
+  /** What to search for: the question, completed from the conversation when it is a follow-up. */
+  resolveQuestion(conversation: Conversation): Promise<QuestionText>;
   /**
    * Yields the whole answer so far, each time that it changes. The last value is the answer; no
    * value or no paragraph means that the passages do not answer the question.

@@ -1,6 +1,6 @@
 import { spokenLanguageSchema } from '@cuebook/core/languages';
 import { getUserPath, type SourceAddress } from '@cuebook/core/paths';
-import type { SearchDocument } from '@cuebook/core/search/document';
+import type { LocatedDocument } from '@cuebook/core/search/positions';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { z } from 'zod';
 
@@ -78,7 +78,7 @@ export function selectPartition(
 }
 
 /** One part holds about 40 hours of English speech. */
-export function encodeTextParts(document: SearchDocument): TextPart[] {
+export function encodeTextParts(document: LocatedDocument): TextPart[] {
   const data = gzipSync(JSON.stringify(document));
   const partCount = Math.ceil(data.length / TEXT_PART_SIZE_BYTES);
   return Array.from({ length: partCount }, (_, index) => ({
@@ -87,7 +87,7 @@ export function encodeTextParts(document: SearchDocument): TextPart[] {
   }));
 }
 
-export function decodeTextParts(parts: TextPart[]): SearchDocument {
+export function decodeTextParts(parts: TextPart[]): LocatedDocument {
   const json = gunzipSync(Buffer.concat(parts.map((part) => part.data))).toString();
-  return JSON.parse(json) as SearchDocument;
+  return JSON.parse(json) as LocatedDocument;
 }

@@ -1,6 +1,6 @@
 import type { SpokenLanguage } from '@cuebook/core/languages';
 import { getSourcePath, type SourceAddress } from '@cuebook/core/paths';
-import type { SearchDocument } from '@cuebook/core/search/document';
+import type { LocatedDocument } from '@cuebook/core/search/positions';
 import type { ServerContext } from '../../context';
 import {
   catalogSchema,
@@ -20,7 +20,7 @@ export interface LibraryIndex {
   languages: SpokenLanguage[];
   readShards(shardIndexes: number[]): Promise<Shard[]>;
   /** In the order of `sourceIds`, without the sources that are deleted or not ready. */
-  readDocuments(sourceIds: string[]): Promise<SearchDocument[]>;
+  readDocuments(sourceIds: string[]): Promise<LocatedDocument[]>;
 }
 
 export async function readCatalog(context: ServerContext, userId: string): Promise<Catalog> {
@@ -40,11 +40,11 @@ async function readAll<Data>(
   return snapshots.map((snapshot) => snapshot.data() as Data | undefined);
 }
 
-async function readSearchDocument(
+async function readDocument(
   context: ServerContext,
   address: SourceAddress,
   firstPart: TextPart,
-): Promise<SearchDocument> {
+): Promise<LocatedDocument> {
   if (firstPart.partCount === 1) return decodeTextParts([firstPart]);
   // The first part is read again so that all parts come from one snapshot.
   const paths = Array.from({ length: firstPart.partCount }, (_, index) =>
@@ -90,7 +90,7 @@ export async function openLibraryIndex(
         addresses.flatMap((address, index) => {
           const firstPart = firstParts[index];
           if (!firstPart || sources[index]?.status !== 'ready') return [];
-          return [readSearchDocument(context, address, firstPart)];
+          return [readDocument(context, address, firstPart)];
         }),
       );
     },

@@ -1,6 +1,7 @@
 import { bookmarkSchema, type Bookmark } from '@cuebook/core/annotations';
 import { getUserCollectionPath, type SourceAddress } from '@cuebook/core/paths';
 import { buildSearchDocument } from '@cuebook/core/search/document';
+import { locateWords } from '@cuebook/core/search/positions';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { createHash } from 'node:crypto';
 import type { ServerContext } from '../../context';
@@ -101,8 +102,10 @@ export function indexSource(context: ServerContext, address: SourceAddress): Pro
       readBookmarks(context, address),
       readCatalog(context, address.userId),
     ]);
-    const document = buildSearchDocument(source, content, bookmarks);
-    const postings = encodePostings(document);
+    const { document, wordPositions } = locateWords(
+      buildSearchDocument(source, content, bookmarks),
+    );
+    const postings = encodePostings(wordPositions, document.languages);
     const textParts = encodeTextParts(document);
     const sizeBytes = measurePostings(source.id, postings);
     const record: IndexRecord = {

@@ -1,6 +1,5 @@
 import type { SpokenLanguage } from '@cuebook/core/languages';
-import type { SearchDocument } from '@cuebook/core/search/document';
-import { locateWords, type WordPositions } from '@cuebook/core/search/positions';
+import type { WordPositions } from '@cuebook/core/search/positions';
 import { MIN_PREFIX_LENGTH } from '@cuebook/core/search/query';
 import { stemWord } from '@cuebook/core/search/stemming';
 import { isUnspacedWord } from '@cuebook/core/search/tokenizer';
@@ -24,15 +23,18 @@ export function getShardIndex(word: string): number {
   return createHash('sha256').update(getShardKey(word)).digest().readUInt8() % SHARD_COUNT;
 }
 
-/** The posting string of every shard that has a word of `document`, by shard index. */
-export function encodePostings(document: SearchDocument): Map<number, string> {
+/** The posting string of every shard that has a word of the source, by shard index. */
+export function encodePostings(
+  wordPositions: WordPositions,
+  languages: SpokenLanguage[],
+): Map<number, string> {
   const postings = new Map<number, string>();
-  for (const [word, positions] of locateWords(document).wordPositions) {
+  for (const [word, positions] of wordPositions) {
     const shardIndex = getShardIndex(word);
     const deltas = positions.map((position, index) =>
       (position - (positions[index - 1] ?? 0)).toString(POSITION_RADIX),
     );
-    const previousText = postings.get(shardIndex) ?? document.languages.join(',');
+    const previousText = postings.get(shardIndex) ?? languages.join(',');
     postings.set(shardIndex, `${previousText} ${word}:${deltas.join(',')}`);
   }
   return postings;

@@ -1,0 +1,122 @@
+import { getSentenceSeparator } from '@cuebook/core/languages';
+import { SUMMARY_LABELS } from '@cuebook/core/search/document';
+import { resolveFollowUp } from '../analysis/retrieval/followUp';
+import {
+  weighSentence,
+  type Passage,
+  type PassageSentence,
+  type Retrieval,
+} from '../analysis/retrieval/passage';
+import { selectQuote } from '../analysis/retrieval/quote';
+import { createSentenceCleaner } from '../analysis/text/cleanSentence';
+import type { AnswerGenerator, AnswerParagraph } from '../ports/answerGenerator';
+
+const MAX_QUOTE_COUNT = 3;
+/** One of the best passages must reach this relevance, or the question is declined. */
+const MIN_ANSWER_RELEVANCE = 0.5;
+/** A further passage about the same subject can have fewer of its words. */
+const MIN_DISCUSSION_RELEVANCE = 0.2;
+/** A further quote about one fact needs this share of the first quote's term weight. */
+const MIN_FACT_WEIGHT_RATIO = 0.8;
+const UNNAMED_SPEAKER_PATTERN = /^Speaker \d+$/;
+const KIND_LABELS: Partial<Record<Passage['kind'], string>> = {
+  slide: 'On a slide',
+  bookmark: 'Your bookmark',
+};
+
+interface Quote {
+  passage: Passage;
+  sentences: PassageSentence[];
+}
+
+function weighQuote({ passage, sentences }: Quote): number {
+  return weighSentence(
+    { termIndexes: sentences.flatMap(({ termIndexes }) => termIndexes) },
+    passage.termWeights,
+  );
+}
+
+function selectQuotes({ intent, passages }: Retrieval): Quote[] {
+  const quotes = passages.map((passage) => ({ passage, sentences: selectQuote(passage) }));
+  const bestQuote = quotes
+    .slice(0, MAX_QUOTE_COUNT)
+    .find(({ passage }) => passage.relevance >= MIN_ANSWER_RELEVANCE);
+  if (!bestQuote) return [];
+  const isWorthQuoting = (quote: Quote): boolean => {
+    const { passage, sentences } = quote;
+    if (passage.relevance < MIN_DISCUSSION_RELEVANCE) return false;
+    if (intent === 'fact')
+      return weighQuote(quote) >= MIN_FACT_WEIGHT_RATIO * weighQuote(bestQuote);
+    return weighQuote(quote) > 0 || passage.namedSpeakers.includes(sentences[0]?.label ?? '');
+  };
+  const selectedQuotes = quotes.filter(isWorthQuoting).slice(0, MAX_QUOTE_COUNT);
+  return selectedQuotes.length > 0 ? selectedQuotes : [bestQuote];
+}
+
+/** `**` in a source's text would switch bold on. */
+function removeBoldMarkers(text: string): string {
+  return text.replace(/\*{2,}/g, '*');
+}
+
+function formatLabel(label: string | undefined): string {
+  return label && !UNNAMED_SPEAKER_PATTERN.test(label) ? `**${removeBoldMarkers(label)}:** ` : '';
+}
+
+/** One quotation per speaker turn, without fillers and repetitions. */
+function formatQuote({ passage, sentences }: Quote): string {
+  const kindLabel = KIND_LABELS[passage.kind];
+  const cleanText = kindLabel
+    ? (text: string) => text.replace(/\s*\n\s*/g, ' · ')
+    : createSentenceCleaner(passage.language === 'auto' ? 'en' : passage.language);
+  const turns: { label: string | undefined; texts: string[] }[] = [];
+  for (const { label = kindLabel, text } of sentences) {
+    const turn = turns.at(-1);
+    if (turn && turn.label === label) turn.texts.push(text);
+    else turns.push({ label, texts: [text] });
+  }
+  const separator = getSentenceSeparator(passage.language);
+  return turns
+    .map(({ label, texts }) => ({ label, text: cleanText(texts.join(separator)) }))
+    .filter(({ text }) => /[\p{L}\p{N}]/u.test(text))
+    .map(({ label, text }) => `${formatLabel(label)}“${removeBoldMarkers(text)}”`)
+    .join(' ');
+}
+
+/** Keeps a near miss from reading as an answer to the question as it was asked. */
+function formatCaveat({ missingWords }: Passage): string {
+  if (missingWords.length === 0) return '';
+  return `**No mention of ${missingWords.map((word) => `“${word}”`).join(' or ')}.** This comes closest: `;
+}
+
+function quotePassages(retrieval: Retrieval): AnswerParagraph[] {
+  return selectQuotes(retrieval)
+    .map((quote) => ({ ...quote, text: formatQuote(quote) }))
+    .filter(({ text }) => text !== '')
+    .map(({ passage, sentences, text }, index) => ({
+      text: index === 0 ? formatCaveat(passage) + text : text,
+      citations: [{ passage, startMs: sentences[0]?.startMs ?? 0 }],
+    }));
+}
+
+function quoteNotes(passage: Passage): AnswerParagraph[] {
+  return passage.sentences.map(({ text, label, startMs }) => ({
+    text:
+      formatLabel(label === SUMMARY_LABELS.overview ? label : undefined) + removeBoldMarkers(text),
+    citations: [{ passage, startMs }],
+  }));
+}
+
+/** Answers only with quotations, so it cannot state anything that the sources do not. */
+export function createExtractiveAnswerGenerator(): AnswerGenerator {
+  return {
+    async resolveQuestion({ question, history }) {
+      return resolveFollowUp([...history.map((exchange) => exchange.question), question]);
+    },
+
+    async *generateAnswer(_conversation, retrieval) {
+      yield retrieval.intent === 'notes'
+        ? retrieval.passages.flatMap(quoteNotes)
+        : quotePassages(retrieval);
+    },
+  };
+}
