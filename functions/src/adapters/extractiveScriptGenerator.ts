@@ -1,6 +1,7 @@
 import type { LanguageCode } from '@cuebook/core/languages';
 import { HOST_PHRASES } from '../analysis/podcast/hostPhrases';
-import { planEpisode, selectEvenly, type EpisodeSection } from '../analysis/podcast/planEpisode';
+import { planEpisode, type EpisodeSection } from '../analysis/podcast/planEpisode';
+import { selectEvenly } from '../analysis/selectEvenly';
 import { completeSentence, createSentenceCleaner } from '../analysis/text/cleanSentence';
 import type { ScriptGenerator, ScriptLine } from '../ports/scriptGenerator';
 

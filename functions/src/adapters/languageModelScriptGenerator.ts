@@ -1,7 +1,8 @@
 import { getLanguageName } from '@cuebook/core/languages';
 import { voiceSchema } from '@cuebook/core/podcast';
 import { z } from 'zod';
-import { planEpisode, selectEvenly, type EpisodeSection } from '../analysis/podcast/planEpisode';
+import { planEpisode, type EpisodeSection } from '../analysis/podcast/planEpisode';
+import { selectEvenly } from '../analysis/selectEvenly';
 import { estimateTokenCount } from '../analysis/text/tokenBudget';
 import type { LanguageModel } from '../ports/languageModel';
 import type { ScriptGenerator, ScriptLine } from '../ports/scriptGenerator';

@@ -16,14 +16,6 @@ export interface EpisodeSection {
   lineCount: number;
 }
 
-/** Up to `count` items, spread evenly over `items`. */
-export function selectEvenly<Item>(items: Item[], count: number): Item[] {
-  if (items.length <= count) return items;
-  return Array.from({ length: count }).flatMap(
-    (_, index) => items[Math.floor(((index + 0.5) * items.length) / count)] ?? [],
-  );
-}
-
 /** Gives every section with speech an equal share of the episode, so that it covers the whole source. */
 export function planEpisode(
   { sections, summary }: Notes,

@@ -1,11 +1,11 @@
-import { encodeVoiceFeatures, extractVoiceRegions } from '../speakers/voiceFeatures';
+import { encodeVoiceBlocks, extractVoiceBlocks } from '../speakers/voiceFeatures';
 import { detectSpeechRegions } from './detectSpeech';
 import { shiftInterval, type Interval } from './samples';
 
 export interface ChunkAnalysis {
   /** Relative to the start of the source. */
   speechRegions: Interval[];
-  /** Input for `assignSpeakers`; at most 400 kB for five minutes. */
+  /** Input for `assignSpeakers`; at most 500 kB for five minutes. */
   voiceFeatures: Uint8Array;
 }
 
@@ -14,11 +14,9 @@ export async function analyzeAudioChunk(
   startMs: number,
 ): Promise<ChunkAnalysis> {
   const regions = await detectSpeechRegions(samples);
-  const voiceRegions = extractVoiceRegions(samples, regions);
+  const blocks = extractVoiceBlocks(samples, regions);
   return {
     speechRegions: regions.map((region) => shiftInterval(region, startMs)),
-    voiceFeatures: encodeVoiceFeatures(
-      voiceRegions.map((region) => shiftInterval(region, startMs)),
-    ),
+    voiceFeatures: encodeVoiceBlocks(blocks.map((block) => shiftInterval(block, startMs))),
   };
 }

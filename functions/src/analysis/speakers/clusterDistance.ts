@@ -1,0 +1,60 @@
+import { SECOND_MS } from '@cuebook/core/time';
+import { CholeskyDecomposition, Matrix } from 'ml-matrix';
+import { COEFFICIENT_COUNT } from './cepstrum';
+import { computeLogDeterminant, type Gaussian } from './gaussian';
+import { FRAME_MS } from './voiceFeatures';
+
+/** Clusters that are closer than this are one speaker. */
+export const SAME_SPEAKER_DISTANCE = 0.61;
+
+/** The lowest coefficients follow the microphone and its distance more than the voice. */
+const CHANNEL_COEFFICIENT_COUNT = 3;
+const MEAN_WEIGHT = 0.1;
+/** The turn count at which the difference of means gets half its weight. */
+const HALF_WEIGHT_TURN_COUNT = 2;
+const SAMPLING_NOISE_SEC = 3;
+const SELECTION_BIAS_SEC = 0.6;
+
+export interface VoiceCluster extends Gaussian {
+  turnCount: number;
+}
+
+/** The squared Mahalanobis distance between the means, without the channel coefficients. */
+function measureMeanDistance(first: Gaussian, second: Gaussian, covariance: Matrix): number {
+  const range = [CHANNEL_COEFFICIENT_COUNT, COEFFICIENT_COUNT - 1] as const;
+  const difference = Matrix.sub(first.mean, second.mean).subMatrix(...range, 0, 0);
+  const decomposition = new CholeskyDecomposition(covariance.subMatrix(...range, ...range));
+  return decomposition.solve(difference).dot(difference);
+}
+
+/**
+ * How far a cluster strays from its speaker's voice by chance. Little speech gives a noisy
+ * estimate, and a few short turns picked from a long recording can share sounds, not a speaker.
+ */
+function estimateChanceDeviation(cluster: VoiceCluster, totalFrameCount: number): number {
+  const durationSec = (cluster.frameCount * FRAME_MS) / SECOND_MS;
+  const selectivity = Math.log(totalFrameCount / cluster.frameCount);
+  return (SAMPLING_NOISE_SEC + SELECTION_BIAS_SEC * cluster.turnCount * selectivity) / durationSec;
+}
+
+/**
+ * A reweighted Bhattacharyya distance. Unlike the BIC, it does not grow with the amount of speech,
+ * so one threshold serves a minute and five hours. A change of microphone or position shifts the
+ * mean but not the covariance, so the means count little unless the two clusters take turns.
+ */
+export function measureClusterDistance(
+  first: VoiceCluster,
+  second: VoiceCluster,
+  totalFrameCount: number,
+): number {
+  const covariance = Matrix.add(first.covariance, second.covariance).div(2);
+  const covarianceDistance =
+    computeLogDeterminant(covariance) - (first.logDeterminant + second.logDeterminant) / 2;
+  const turnCount = Math.min(first.turnCount, second.turnCount);
+  const meanWeight = (MEAN_WEIGHT * turnCount) / (turnCount + HALF_WEIGHT_TURN_COUNT);
+  const distance = covarianceDistance + meanWeight * measureMeanDistance(first, second, covariance);
+  const chanceDeviation =
+    estimateChanceDeviation(first, totalFrameCount) +
+    estimateChanceDeviation(second, totalFrameCount);
+  return distance / (1 + chanceDeviation);
+}
