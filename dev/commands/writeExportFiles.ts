@@ -6,16 +6,10 @@ import { createFileName, FILE_TYPES } from '@cuebook/core/export/fileNames';
 import { createMarkdownNote } from '@cuebook/core/export/markdownNote';
 import { COMPLETE_EXPORT_OPTIONS } from '@cuebook/core/export/options';
 import { getMediaUrlsEndpoint } from '@cuebook/core/api/sources';
-import type { Endpoint } from '@cuebook/core/api/endpoint';
 import type { Source } from '@cuebook/core/source';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import type { z } from 'zod';
-
-type CallApi = <Request extends z.ZodType, Response extends z.ZodType>(
-  endpoint: Endpoint<Request, Response>,
-  request: z.input<Request>,
-) => Promise<z.output<Response>>;
+import type { CallApi } from '../stack/stackClient';
 
 async function downloadBytes(url: string): Promise<Uint8Array> {
   const response = await fetch(url);

@@ -107,7 +107,7 @@ export async function startNotionServer(options: NotionServerOptions): Promise<N
     .use(sendError)
     .listen(port, host);
   await once(server, 'listening');
-  const url = `http://${host}:${(server.address() as AddressInfo).port}`;
+  const url: string = `http://${host}:${(server.address() as AddressInfo).port}`;
   return {
     url,
     workspace,

@@ -2,12 +2,14 @@ import { renderExportEndpoint } from '@cuebook/core/api/export';
 import { createZip, listMarkdownFiles } from '@cuebook/core/export/archive';
 import { createMarkdownNote } from '@cuebook/core/export/markdownNote';
 import { COMPLETE_EXPORT_OPTIONS } from '@cuebook/core/export/options';
+import { renderStandaloneHtml } from '@cuebook/core/export/renderDocument';
 import { getSourcePath, getUserCollectionPath } from '@cuebook/core/paths';
 import { exportModule } from '@cuebook/functions/modules/export/module';
 import { strFromU8, unzipSync } from 'fflate';
 import { DomUtils, parseDocument } from 'htmlparser2';
 import { marked } from 'marked';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { printPdf } from '../../standIns/printer/printerServer';
 import { startTemporaryStorage } from '../../standIns/storage/temporaryStorage';
 import { fillTextFields, HOSTILE_TEXT, seedLecture } from '../support/exportFixtures';
 import { startTestServer } from '../support/testServer';
@@ -71,6 +73,11 @@ describe('a five-hour bilingual source', () => {
     const entries = unzipSync(await exportFile(lecture, 'word'));
     expectEverySentence(strFromU8(entries['word/document.xml']));
     expect(Object.keys(entries).filter((path) => path.endsWith('.jpg'))).toHaveLength(200);
+  });
+
+  test('is printed to a PDF that links its last paragraph', async () => {
+    const pdf = await printPdf(renderStandaloneHtml(lecture, lecture.images), 'a4');
+    expect(pdf.includes(`/URI (cuebook://source/${lecture.source.id}?t=17988)`)).toBe(true);
   });
 
   test('is whole in Markdown, with every linked slide in the ZIP', () => {

@@ -13,10 +13,10 @@ import {
 import {
   connectNotion,
   fillTextFields,
-  getRedirectUrl,
   HOSTILE_TEXT,
   seedLecture,
 } from '../support/exportFixtures';
+import { getRedirectUrl } from '../support/notionConsent';
 import { setUpNotionTests } from '../support/notionTestServer';
 
 const APPEND_REQUEST = /^PATCH .*\/children$/;

@@ -5,6 +5,7 @@ import {
   startNotionAuthorizationEndpoint,
 } from '@cuebook/core/api/notion';
 import { buildBilingualLecture, createFrameImages } from '../../bench/exportFixture';
+import { answerConsentPage } from './notionConsent';
 import { saveSource } from './seedSource';
 
 const TEST_IMAGE_WIDTH = 48;
@@ -42,15 +43,6 @@ export async function seedLecture({ firestore, storage }, userId, minuteCount, e
   const address = { userId, sourceId: input.source.id };
   await saveSource(firestore, { address, ...input });
   return { ...input, address, images };
-}
-
-export async function getRedirectUrl(url) {
-  return (await fetch(url, { redirect: 'manual' })).headers.get('Location');
-}
-
-/** Answers the stand-in's consent page, and returns the URL at which the browser reaches the app. */
-export async function answerConsentPage(authorizationUrl, decision) {
-  return getRedirectUrl(await getRedirectUrl(`${authorizationUrl}&decision=${decision}`));
 }
 
 /** Returns the `state` and `code` that the app receives. */
