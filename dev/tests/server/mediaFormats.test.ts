@@ -79,21 +79,47 @@ test.each([
     return readFile(join(directory, 'output'));
   });
 
-  const media = await probeMedia(programs, await storeFile(rendition));
+  const url = await storeFile(rendition);
+  const media = await probeMedia(programs, url);
   expect(getPlayableMimeType(media)).toBe('audio/mp4');
-  expect(Math.round(media.durationMs / 1000)).toBe(3);
+  expect(Math.round((await measureDurationMs(programs, url, media.audio)) / 1000)).toBe(3);
   expect(rendition.indexOf('moov')).toBeLessThan(rendition.indexOf('mdat'));
 });
 
 test.each([
   ['adts.aac', UNEVEN_AUDIO],
   ['headerless.mp3', [...UNEVEN_AUDIO, '-q:a', '4', '-write_xing', '0']],
-  ['live.webm', [...MUSIC, '-live', '1']],
+  ['live.webm', [...VIDEO, '-c:v', 'libvpx', '-live', '1']],
 ])('measures the duration of %s', async (fileName, options) => {
   const { url, media } = await openFile(fileName, 20, options);
 
   expect(media.durationMs).toBeNull();
   expect(Math.round((await measureDurationMs(programs, url, media.audio)) / 1000)).toBe(20);
+});
+
+test.each([
+  [
+    'an M4A whose download broke off',
+    async () => {
+      const file = await generateMedia('cut.m4a', 20, [...MUSIC, '-movflags', 'faststart']);
+      return file.subarray(0, (file.indexOf('mdat') + file.length) / 2);
+    },
+  ],
+  [
+    'two joined Ogg files',
+    async () =>
+      Buffer.concat([
+        await generateMedia('a.opus', 6, MUSIC),
+        await generateMedia('b.opus', 4, MUSIC),
+      ]),
+  ],
+])('measures the audio of %s instead of trusting the header', async (_name, generateFile) => {
+  const url = await storeFile(await generateFile());
+
+  const media = await probeMedia(programs, url);
+
+  expect(media.durationMs).toBeNull();
+  expect(Math.round((await measureDurationMs(programs, url, media.audio)) / 1000)).toBe(10);
 });
 
 test('decodes a recording that a crash cut off inside a frame', async () => {

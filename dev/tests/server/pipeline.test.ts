@@ -4,7 +4,7 @@ import { PROCESSING_STEPS } from '@cuebook/core/source';
 import { registerDevice } from '@cuebook/functions/modules/notifications/pushDevices';
 import { Readable } from 'node:stream';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { createRecognition, createSentence, createTimedSentences } from '../support/mockSpeech';
+import { createRecognition, createSentence } from '../support/mockSpeech';
 import { usePipelineServer } from '../support/pipelineServer';
 import { formatSrt, generateMedia, MUSIC, PICTURE, SILENCE, SPEECH } from '../support/testMedia';
 
@@ -255,6 +255,16 @@ describe('captions', () => {
     expect(fixture.context.speechRecognizer.recognizeSpeech).not.toHaveBeenCalled();
   });
 
+  test('subtitles of one speaker need no audio analysis', async () => {
+    const source = await fixture.client.processFile(shortAudio, {
+      subtitles: SPANISH_SUBTITLES,
+      speakerCount: 1,
+    });
+
+    expect(source).toMatchObject({ status: 'ready', sourceLang: 'es', speakerCount: 1 });
+    expect(fixture.taskQueue.deliveredTasks.map(({ name }) => name)).not.toContain('processChunk');
+  });
+
   test('subtitles that turn out to belong to other media fail, and retry uses recognition', async () => {
     const subtitles = formatSrt([[600, 604, 'This line comes from a much longer talk.']]);
     const source = await fixture.client.processFile(shortAudio, { subtitles });
@@ -313,13 +323,7 @@ describe('a link', () => {
   });
 
   test("uses the site's captions instead of recognition", async () => {
-    const sentences = createTimedSentences(8000)
-      .reverse()
-      .map(({ text }, index) => ({
-        startMs: index * 4000,
-        endMs: (index + 1) * 4000,
-        text,
-      }));
+    const sentences = [{ startMs: 500, endMs: 7500, text: 'Captions written by the channel.' }];
     fixture.context.videoSite.getCaptions.mockResolvedValue({ language: 'en', sentences });
 
     const source = await processLink(shortAudio);

@@ -20,7 +20,7 @@ export function createSentence(index) {
 }
 
 /** One sentence for every four seconds of `durationMs`. */
-export function createTimedSentences(durationMs) {
+function createTimedSentences(durationMs) {
   return Array.from({ length: Math.ceil(durationMs / SENTENCE_DURATION_MS) }, (_, index) => ({
     startMs: index * SENTENCE_DURATION_MS,
     endMs: Math.min(durationMs, (index + 1) * SENTENCE_DURATION_MS),

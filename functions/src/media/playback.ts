@@ -20,8 +20,10 @@ const ENCODER_OPTIONS = [
   '32000',
 ];
 
-function isPlayableVideo({ codec_name: codec, pix_fmt: pixelFormat }: MediaStream): boolean {
-  return codec === 'hevc' || (codec === 'h264' && /^yuvj?420p$/.test(pixelFormat ?? ''));
+/** Phones decode H.264 only in 8-bit 4:2:0, and iOS plays HEVC only under the `hvc1` tag. */
+function isPlayableVideo(video: MediaStream): boolean {
+  if (video.codec_name === 'h264') return /^yuvj?420p$/.test(video.pix_fmt ?? '');
+  return video.codec_name === 'hevc' && video.codec_tag_string === 'hvc1';
 }
 
 /** Every constant MP3 bit rate is a multiple of 8 kbit/s; the average of a variable one rarely is. */

@@ -8,6 +8,7 @@ const streamSchema = z.object({
   index: z.number(),
   codec_type: z.string().optional(),
   codec_name: z.string().optional(),
+  codec_tag_string: z.string().optional(),
   pix_fmt: z.string().optional(),
   bit_rate: z.coerce.number().optional(),
   disposition: z.object({ default: z.number(), forced: z.number(), attached_pic: z.number() }),
@@ -23,7 +24,7 @@ const probeSchema = z.object({
 export interface MediaInfo {
   /** The first name of ffmpeg's demuxer: `mov` for MP4 and M4A, `matroska` for WebM. */
   container: string;
-  /** Null when the container states none, or only an estimate from the bit rate. */
+  /** Null when it must be measured: the header has none, or one that is often wrong. */
   durationMs: number | null;
   audio: MediaStream | null;
   video: MediaStream | null;
@@ -33,9 +34,9 @@ export interface MediaInfo {
   subtitles: MediaStream[];
 }
 
-const CONTAINERS_WITH_DURATION = ['mov', 'matroska', 'ogg', 'flac', 'wav'];
 const TEXT_SUBTITLE_CODECS = ['mov_text', 'subrip', 'webvtt', 'ass'];
-const INVALID_CONTENT_PATTERN = /(Invalid data found .*|Invalid argument|End of file)$/;
+/** Storage answers the first read of an empty object with status 416. */
+const INVALID_CONTENT_PATTERN = /(Invalid data found .*|Invalid argument|End of file)$|error 416/;
 
 async function readProbe(
   programs: MediaPrograms,
@@ -64,7 +65,10 @@ export async function probeMedia(programs: MediaPrograms, url: string): Promise<
     throw new CuebookError('unsupported_media', 'Input has no audio or video stream');
   }
   const [container = ''] = format.format_name.split(',');
-  const durationSec = CONTAINERS_WITH_DURATION.includes(container) ? format.duration : undefined;
+  // Measuring reads the whole file, so the header is trusted where files are large and it is exact.
+  const hasExactDuration =
+    container === 'wav' || (video && ['mov', 'matroska'].includes(container));
+  const durationSec = hasExactDuration ? format.duration : undefined;
   return {
     container,
     durationMs: durationSec ? Math.round(durationSec * SECOND_MS) : null,
