@@ -32,6 +32,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'signInCodes',
   'signInLimits',
   'sourceTombstones',
+  `${USER}/limits`,
   `${USER}/runs`,
   `${USER}/searchCatalog`,
   `${USER}/searchRecords`,

@@ -6,8 +6,9 @@ import {
 import { HOUR_MS, MINUTE_MS } from '@cuebook/core/time';
 import { createSmtpMailer } from '@cuebook/functions/adapters/smtpMailer';
 import { accountModule } from '@cuebook/functions/modules/account/module';
+import { getCodeLimit } from '@cuebook/functions/modules/signIn/codeLimits';
 import { signInModule } from '@cuebook/functions/modules/signIn/module';
-import { countCodeRequest } from '@cuebook/functions/modules/signIn/requestLimits';
+import { countRequest } from '@cuebook/functions/modules/usage/requestLimits';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
@@ -104,7 +105,7 @@ describe('requesting a code', () => {
   it('limits one client across addresses', async () => {
     const clientAddress = '192.0.2.1';
     for (let index = 0; index < 100; index += 1) {
-      await countCodeRequest(server.context, 'client', clientAddress);
+      await countRequest(server.context, getCodeLimit(server.context, 'client', clientAddress));
     }
     await expect(
       server.callApi(requestCodeEndpoint, { email }, { 'X-Forwarded-For': clientAddress }),

@@ -4,7 +4,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { reload, signOut, type User as FirebaseUser } from 'firebase/auth';
 import { useEffect } from 'react';
 import { showToast } from '../../components/Toast';
-import type { Account } from '../../providers/account';
+import { closeAccount, type Account } from '../../providers/account';
 import { useAccount } from '../../providers/AccountProvider';
 import { useServices } from '../../providers/ServicesProvider';
 import type { PlatformSignIn } from '../../services/platformSignIn';
@@ -57,15 +57,17 @@ async function disconnectApple(
 
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   const { auth, platformSignIn } = useServices();
-  const { api, files, userId } = useAccount();
+  const account = useAccount();
   return useMutation({
     async mutationFn() {
       // The revocation needs a valid Firebase ID token, so it comes first.
       const appleResult = await disconnectApple(platformSignIn, auth.currentUser);
       if (appleResult === 'cancelled') return;
-      await api.call(deleteAccountEndpoint, { confirmation: DELETE_CONFIRMATION });
+      await account.api.call(deleteAccountEndpoint, { confirmation: DELETE_CONFIRMATION });
+      // A running recording or upload would otherwise write to the outbox after its removal.
+      await closeAccount(account);
       await signOut(auth);
-      await removeStorageArea(files, userId, 'outbox');
+      await removeStorageArea(account.files, account.userId, 'outbox');
       if (appleResult === 'skipped') {
         showToast(
           'Your account is deleted. To finish, remove Cuebook under Sign in with Apple in your Apple Account.',

@@ -11,10 +11,11 @@ import { randomInt, timingSafeEqual } from 'node:crypto';
 import { z } from 'zod';
 import type { ServerContext } from '../../context';
 import type { AnonymousCaller } from '../../runtime/serverModule';
+import { countRequest, refundRequest } from '../usage/requestLimits';
+import { getClientKey, getCodeLimit } from './codeLimits';
 import { createCodeMessage } from './codeMessage';
 import { getOrCreateAccount } from './emailAccounts';
 import { createKeyedHash } from './keyedHash';
-import { countCodeRequest, getClientKey, refundCodeRequest } from './requestLimits';
 
 const storedCodeSchema = z.object({
   codeHash: z.string(),
@@ -32,7 +33,7 @@ async function sendCode(context: ServerContext, email: string, code: string): Pr
   const result = await context.mailer
     .sendMail(createCodeMessage(email, code))
     .catch(async (error: unknown) => {
-      await refundCodeRequest(context, email);
+      await refundRequest(getCodeLimit(context, 'email', email));
       throw new CuebookError('service_unavailable', 'Mail delivery failed', { cause: error });
     });
   if (result === 'rejected') {
@@ -48,8 +49,8 @@ export async function requestCode(
   { ipAddress }: AnonymousCaller,
   { email }: { email: string },
 ): Promise<Record<string, never>> {
-  await countCodeRequest(context, 'client', getClientKey(ipAddress));
-  await countCodeRequest(context, 'email', email);
+  await countRequest(context, getCodeLimit(context, 'client', getClientKey(ipAddress)));
+  await countRequest(context, getCodeLimit(context, 'email', email));
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   await sendCode(context, email, code);
   await getCodeReference(context, email).set({

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { getClientKey } from './requestLimits';
+import { getClientKey } from './codeLimits';
 
 it('treats the addresses of one IPv6 /64 network as one client', () => {
   expect(getClientKey('2001:db8:0:1::1')).toBe(getClientKey('2001:db8:0:1:ffff::2'));
