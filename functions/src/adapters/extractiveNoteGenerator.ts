@@ -19,10 +19,12 @@ export function createExtractiveNoteGenerator(): NoteGenerator {
         text: completeSentence(text, language),
         segmentIds,
       });
+      const overviewText = overview
+        .map(({ text }) => completeSentence(text, language))
+        .join(getSentenceSeparator(language));
       return {
-        overview: overview
-          .map(({ text }) => completeSentence(text, language))
-          .join(getSentenceSeparator(language)),
+        // Cleaning leaves nothing of a source that holds only fillers.
+        overview: overviewText || (input.sections[0]?.segments[0]?.text ?? ''),
         keyPoints: keyPoints.map(createStatement),
         insights: insights.map(createStatement),
         actionItems: findActionItems(transcript.sentences, speakers, language),

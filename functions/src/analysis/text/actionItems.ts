@@ -15,10 +15,10 @@ const MIN_TASK_TERM_COUNT = 2;
 const MAX_OVERLAP = 0.7;
 
 const ENGLISH_DEADLINES =
-  '(?<=(?:by|for|before|until|at) )(?:the )?next (?:meeting|time|session|class|sprint)|(?:the )?end of (?:the |this |next )?(?:day|week|month|quarter)|tonight|this (?:afternoon|evening)|(?:January|February|March|April|June|July|August|September|October|November|December) \\d{1,2}(?:st|nd|rd|th)?';
+  '(?<=(?:by|for|before|until|at) )(?:the )?next (?:meeting|time|session|class|sprint)|(?:the )?end of (?:the |this |next )?(?:day|week|month|quarter)|tonight|this (?:afternoon|evening)|(?:January|February|March|April|June|July|August|September|October|November|December) (?:the )?(?:\\d{1,2}(?:st|nd|rd|th)?|[a-z-]*(?:first|second|third|[a-z]{3}th))';
 /** Verbs of work that happens after the conversation, unlike "show", "explain" or "think". */
 const ENGLISH_TASK_PATTERN =
-  /^(?:send|e-?mail|write|draft|prepare|schedule|book|call(?! out)|contact|check|confirm|update|fix|review|follow up|look into|find out|set up|arrange|organi[sz]e|circulate|submit|order|finish(?! this meeting)|investigate|work on|be working on|take care of|get back to|reach out|talk to|speak to|post|publish|upload|provide|invite|file)\b/i;
+  /^(?:send|e-?mail|write|draft|prepare|schedule|book|call(?! out| it| th)|contact|check|confirm|update|fix|review|follow up|look into|find out|set up|arrange|organi[sz]e|circulate|submit|order|finish(?! this meeting)|investigate|work on|be working on|take care of|get back to|reach out|talk to|speak to|post|publish|upload|provide|invite|file)\b/i;
 const ENGLISH_NARRATION_PATTERN =
   /^(?:not|never|continue|be(?! working)|see|say|tell you|show|explain|talk about|think|imagine|guess|know|understand|remember|believe|come|go (?:through|over|back)|start|give you|cover|discuss|mention)\b/i;
 const ENGLISH_AFTERTHOUGHT_PATTERN =
@@ -112,6 +112,12 @@ function createEnglishTaskFinder(
   };
 }
 
+/** The app shows the deadline beside the task. */
+function removeTrailingDeadline(text: string, deadline: string): string {
+  if (!text.endsWith(` ${deadline}`)) return text;
+  return text.slice(0, -deadline.length).replace(/,? (?:(?:by|on|before|for|until|at) )?$/, '');
+}
+
 /** Commitments and requests. Outside a conversation, only those with a deadline count. */
 export function findActionItems(
   sentences: Sentence[],
@@ -150,7 +156,8 @@ export function findActionItems(
     items.push({
       sentence,
       draft: {
-        text: task.text,
+        text:
+          deadline && language === 'en' ? removeTrailingDeadline(task.text, deadline) : task.text,
         segmentIds: sentence.segmentIds,
         ownerSpeakerId: task.ownerSpeakerId,
         dueText,

@@ -13,9 +13,10 @@ const REPETITION_PATTERN =
 /** Repeating a word is grammar in these languages: plurals, emphasis, reflexive pronouns. */
 const REDUPLICATING_LANGUAGES: LanguageCode[] = ['id', 'ms', 'vi', 'hi', 'tr', 'ko', 'fr', 'de'];
 const ENGLISH_HEDGE_PATTERN =
-  /, (?:you know|I mean|like|I think|I guess|say|sort of|kind of|basically|actually|right),|(?<!\b(?:do|did|if|as|that|what|let)) you know(?= (?:the|a|an|we|it|I|like|you)\b)| (?:actually|basically)(?= [a-z])| I mean\b(?! (?:is|by|that)\b)|(?<!\b(?:a|the|this|that|what|some|any|one|which|same|every|each|different|new)) (?:sort|kind) of\b|, (?:right|okay|you know|yeah)(?=[.?]$)\??/giu;
+  /, (?:you know|I mean|like|I think|I guess|say|sort of|kind of|basically|actually|right),|(?<!\b(?:do|did|if|as|that|what|let)) you know(?= (?:the|a|an|we|it|I|like|you)\b)| (?:actually|basically)(?= [a-z])| I mean(?:,|(?= (?:the|a|an|we|it|I|you|if|they)\b))|(?<!\b(?:a|the|this|that|what|some|any|one|which|same|every|each|different|new)) (?:sort|kind) of\b|, (?:right|okay|you know|yeah)(?=[.?]$)\??/giu;
 /** A word that was cut off before its full form, as in "the m microphone". */
-const ENGLISH_WORD_FRAGMENT_PATTERN = /(?<=^| )(?:[b-hj-z]|th|wh|sh|[a-z]{1,4}-)(?= )/g;
+const ENGLISH_WORD_FRAGMENT_PATTERN =
+  /(?<=^| )(?<!vitamin )(?:([b-hj-z]|[a-z]{1,4}(?=-))-?(?= \1)|(?:th|wh|sh)(?= ))/g;
 
 export function capitalizeText(text: string, language: LanguageCode): string {
   // Leaves names such as "iPhone" and "pH" as they are.

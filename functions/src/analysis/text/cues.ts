@@ -26,7 +26,7 @@ const CUE_LISTS: Record<LanguageCode, CueList> = {
     opener:
       "so|and|but|or|well|okay|ok|'kay|now|yeah|yes|yep|oh|all right|alright|right(?=,)|no(?=,)|like(?=,)|then|also|again|anyway|actually|basically|essentially|obviously|of course|in fact|however|you know(?=,)|I mean|I (?:think|guess|suppose)(?: that(?= the| we| it))?|as I (?:said|say|mentioned)|it turns out(?: that)?|'cause|cuz|(?:Mr\\. ?|Madame? )Chair(?=,)",
     transition:
-      "mov(?:e|ing) on|(?:move|turn|go on|come) (?:now )?to the|next (?:topic|item|point|question|thing|part|section|presentation|up)|let(?:'s| us| me) (?:now )?(?:talk|look|start|begin|move|turn|go|discuss|switch)|(?:want|going|like|gonna) (?:to )?(?:talk about|discuss|present|ask about)|(?:your|my) presentation|(?:some|few|further) questions|questions? (?:is |are )?(?:now|from)|over to you|floor is yours|brings (?:us|me) to|agenda|(?:another|other|last|final) (?:topic|item|subject)",
+      "mov(?:e|ing) on|^(?:next|finally|lastly)(?=,)|(?:move|turn|go on|come) (?:now )?to the|next (?:topic|item|point|question|thing|part|section|presentation|up)|let(?:'s| us| me) (?:now )?(?:talk|look|start|begin|move|turn|go|discuss|switch)|(?:want|going|like|gonna) (?:to )?(?:talk about|discuss|present|ask about)|(?:your|my) presentation|(?:some|few|further) questions|questions? (?:is |are )?(?:now|from)|over to you|floor is yours|brings (?:us|me) to|agenda|(?:another|other|last|final) (?:topic|item|subject)",
     emphasis:
       "important|main|key|goals?|aim|purpose|essential|crucial|fundamental|(?:is|are|it's) called|known as|defined as|refers to|consists of|decided|decision|agreed|conclusion|in summary|remember that|should|must",
     reasoning:

@@ -109,7 +109,7 @@ function scoreCandidate(
     (sentences.size - 0.5) ** 0.8 *
     (occurrences.length / sourceCount) ** 0.7 *
     (0.3 + 0.7 * completeShare) *
-    (isAnnounced ? 1.4 : 1)
+    (isAnnounced ? 1.8 : 1)
   );
 }
 

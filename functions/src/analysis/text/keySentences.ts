@@ -40,7 +40,7 @@ const BOOSTS = {
   subjectStatement: 4,
 };
 const ENGLISH_SUBJECT_PATTERN =
-  /\b(?:(?:this|today['’]s|our|the) (?:[\w-]+ ){0,2}(?:meeting|talk|lecture|session|episode|lesson|video)|agenda|today,? (?:we|I)|(?:goal|aim|purpose) (?:of|is))\b/i;
+  /\b(?:(?:this|today['’]s|our|the) (?:[\w-]+ ){0,2}(?:meeting|talk|lecture|session|episode|lesson|video)|agenda|things to (?:settle|discuss|cover|decide)|today,? (?:we|I)|(?:goal|aim|purpose) (?:of|is))\b/i;
 const MIN_INSIGHT_FORM_SCORE = 0.5;
 const MIN_CLOSING_SCORE = 1.1;
 

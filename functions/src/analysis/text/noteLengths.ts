@@ -23,17 +23,23 @@ export function getInsightCount(sourceDurationMs: number): number {
 
 /** 2 for ten minutes, 3 for an hour and 5 for five hours. */
 export function getOverviewSentenceCount(sourceDurationMs: number): number {
-  return scaleWithDuration(sourceDurationMs, 1, 0.28);
+  return scaleWithDuration(sourceDurationMs, 1.15, 0.25);
 }
 
-/** 9 for ten minutes, 24 for an hour and 58 for five hours. */
+/** 10 for ten minutes, 25 for an hour and 55 for five hours. */
 export function getCardCount(sourceDurationMs: number): number {
-  return scaleWithDuration(sourceDurationMs, 2.5, 0.55);
+  return scaleWithDuration(sourceDurationMs, 3.2, 0.5);
 }
 
-/** 2 for two minutes, 4 for ten minutes and 6 for half an hour. */
+/** 3 for two minutes, 5 for ten minutes and 7 for half an hour. */
 export function getTopicCount(sectionDurationMs: number): number {
-  return scaleWithDuration(sectionDurationMs, 1.7, 0.37);
+  return scaleWithDuration(sectionDurationMs, 2.2, 0.33);
+}
+
+/** 3 minutes of a ten-minute source, 12 of an hour and 26 of five hours. */
+export function getTypicalSectionDurationMs(sourceDurationMs: number): number {
+  const minutes = sourceDurationMs / MINUTE_MS;
+  return Math.min(0.45 * minutes ** 0.83, 1.5 * Math.sqrt(minutes)) * MINUTE_MS;
 }
 
 /** The share of `sourceCount` for a part of the source; at least 1. */

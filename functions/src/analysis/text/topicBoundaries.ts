@@ -3,6 +3,7 @@ import { extractTerms } from '@cuebook/core/search/tokenizer';
 import { MINUTE_MS, SECOND_MS } from '@cuebook/core/time';
 import type { StoredSegment } from '@cuebook/core/transcript';
 import { scoreBoundaryCues } from './boundaryCues';
+import { getTypicalSectionDurationMs } from './noteLengths';
 import { isConversation } from './speakerTurns';
 
 // Scores are log odds. The weights were chosen on QMSum's training split.
@@ -15,8 +16,6 @@ const DURATION_WEIGHT = 1.5;
 /** The cost of one more section in a monologue, and in a conversation, which has more cues. */
 const SECTION_COSTS = { monologue: 6, conversation: 16.5 };
 
-/** A typical section takes this many minutes per square root of the source's minutes. */
-const TYPICAL_DURATION_FACTOR = 1.5;
 const HALF_HOUR_MS = 30 * MINUTE_MS;
 const MAX_DURATION_RATIO = 3;
 const MIN_SECTION_DURATION_MS = 30 * SECOND_MS;
@@ -79,7 +78,7 @@ export function findTopicBoundaries(
     speechOffsetsMs.push((speechOffsetsMs.at(-1) ?? 0) + Math.max(1, endMs - startMs));
   }
   const speechDurationMs = speechOffsetsMs.at(-1) ?? 0;
-  const typicalDurationMs = TYPICAL_DURATION_FACTOR * Math.sqrt(speechDurationMs * MINUTE_MS);
+  const typicalDurationMs = getTypicalSectionDurationMs(speechDurationMs);
 
   const termsBySegment = segments.map(({ text }) => extractTerms(text, language));
   const termStream = createSymbolStream(
@@ -94,7 +93,7 @@ export function findTopicBoundaries(
   // A short source has less evidence for each boundary.
   const sectionCost =
     SECTION_COSTS[isConversation(segments) ? 'conversation' : 'monologue'] *
-    Math.min(1, Math.sqrt(speechDurationMs / HALF_HOUR_MS));
+    Math.min(1, (speechDurationMs / HALF_HOUR_MS) ** 0.75);
 
   // Entry `end` describes the best division of the segments before index `end`.
   const bestScores = new Float64Array(segments.length + 1).fill(-Infinity, 1);
