@@ -63,7 +63,9 @@ export function isUnspacedWord(word: string): boolean {
 }
 
 function createToken(text: string, start: number): Token {
-  const word = foldText(text).replace(ARABIC_ARTICLE_PATTERN, '').slice(0, MAX_WORD_LENGTH);
+  // A ligature can decompose into several words.
+  const foldedText = foldText(text).replaceAll(' ', '');
+  const word = foldedText.replace(ARABIC_ARTICLE_PATTERN, '').slice(0, MAX_WORD_LENGTH);
   return { word, start, end: start + text.length };
 }
 
@@ -89,7 +91,7 @@ export function tokenizeText(text: string): Token[] {
       else for (const bigram of splitIntoBigrams(run[0], start)) tokens.push(bigram);
     }
   }
-  return tokens;
+  return tokens.filter(({ word }) => word !== '');
 }
 
 /** The stems of the words of `text` that are not stop words, in order. */

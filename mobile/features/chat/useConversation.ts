@@ -3,6 +3,7 @@ import type { ChatScope } from '@cuebook/core/chat';
 import { getUserMessage, hasErrorCode } from '@cuebook/core/errors';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { showToast } from '../../components/Toast';
 import { useSources } from '../library/SourcesProvider';
 import type { LiveData } from '../offline/useLiveData';
@@ -31,6 +32,12 @@ export function useConversation(
   const { mutate, reset, variables: request, isPending, error } = useAskMutation();
   const latestRequest = request?.threadId === threadId ? { request, isPending, error } : null;
   const exchanges = buildExchanges(messages.data, sources, latestRequest);
+
+  // Once the server's messages show the question, they alone describe it, also when they are deleted.
+  const isRequestStored = !isPending && messages.data.some(({ id }) => id === request?.questionId);
+  useEffect(() => {
+    if (isRequestStored) reset();
+  }, [isRequestStored, reset]);
 
   function sendRequest(
     fields: Pick<AskRequest, 'questionId' | 'question' | 'shouldRegenerate'>,

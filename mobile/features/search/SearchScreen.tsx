@@ -2,6 +2,7 @@ import { MAX_QUERY_LENGTH } from '@cuebook/core/api/search';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useDebounce } from 'use-debounce';
 import { useBottomBarInset } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { ChatButton } from '../../components/ChatButton';
@@ -43,22 +44,13 @@ export function SearchScreen(): ReactElement {
   const recentSearches = useRecentSearches();
   const paddingBottom = useBottomBarInset();
   const [text, setText] = useState('');
-  const [query, setQuery] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setQuery(text), TYPING_DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-
-  function startSearch(nextQuery: string): void {
-    setText(nextQuery);
-    setQuery(nextQuery);
-  }
+  const [query] = useDebounce(text, TYPING_DEBOUNCE_MS);
 
   // The Library hands over its search text. The parameter is cleared so that it can be sent again.
   const { query: queryParam } = useLocalSearchParams();
   useEffect(() => {
     if (typeof queryParam !== 'string' || queryParam === '') return;
-    startSearch(queryParam.slice(0, MAX_QUERY_LENGTH));
+    setText(queryParam.slice(0, MAX_QUERY_LENGTH));
     router.setParams({ query: '' });
   }, [queryParam]);
 
@@ -96,7 +88,7 @@ export function SearchScreen(): ReactElement {
           {isEmpty ? (
             <NothingToSearch isProcessing={sources.some(({ status }) => status !== 'failed')} />
           ) : (
-            <SearchStart recentSearches={recentSearches} onSelectQuery={startSearch} />
+            <SearchStart recentSearches={recentSearches} onSelectQuery={setText} />
           )}
         </ScrollView>
       )}

@@ -1,4 +1,4 @@
-import type { SpokenLanguage } from '@cuebook/core/languages';
+import { LANGUAGE_CODES, type SpokenLanguage } from '@cuebook/core/languages';
 import {
   detectQueryLanguage,
   isAbbreviation,
@@ -84,7 +84,7 @@ export function parseQuestion(
   const tokens = tokenizeText(text);
   const language = detectQueryLanguage(
     tokens.map(({ word }) => word),
-    [...languages, 'en'],
+    [...languages, ...LANGUAGE_CODES],
   );
   const notesRequest = findNotesRequest(text);
   let subjectTerms = findTerms(text, language, true);

@@ -45,11 +45,12 @@ export interface NotesRequest {
 
 /** "Summarize" and "main points" in the other supported languages, folded. */
 const FOREIGN_SUMMARY_PATTERN = [
-  'resum(?:e|en|ir|o|a|ez)\\b|puntos (?:clave|principales)|de que (?:se )?trata|points cles|de quoi (?:ca )?parle',
+  '(?:\\w+ (?:une?|um) )?resum(?:e|en|ir|o|a|ez)\\b(?: (?:esto|ceci|cela|ca|isso))?|puntos (?:clave|principales)|de que (?:se )?trata|points cles|de quoi (?:ca )?parle',
   'zusammenfass\\S*|fasse?\\b.*zusammen|worum geht|riass\\S+|samenvat\\S*|vat\\b.*samen|sammanfatt\\S*',
   'podsum\\S+|streszcz\\S+|shrn\\S+|ozet\\S*|ringkas\\S*|rangkum\\S*|tom tat',
   'кратко|резюм\\S*|подытож\\S*|о чем|підсум\\S*|про що|لخص|ملخص|تلخيص|सारांश|สรุป\\S*',
-  '[^。，？]*(?:总结|總結|概括|摘要|要点|主要内容|讲了什么|要約|まとめ)[^。，？]*|요약\\S*',
+  '(?:请|帮我|这个|视频)*(?:总结|總結|概括|摘要|要点|主要内容|讲了什么)(?:一下|这个|视频|内容)*',
+  '(?:要約|まとめ)[\\u3041-\\u3096]*|요약\\S*',
 ].join('|');
 
 const NOTES_PATTERNS: [RegExp, string[]][] = [
@@ -78,13 +79,16 @@ const SUMMARY_MODIFIERS =
 export function findNotesRequest(text: string): NotesRequest | null {
   const foldedText = foldText(text);
   for (const [pattern, labels] of NOTES_PATTERNS) {
-    const phrase = pattern.exec(foldedText)?.[0];
-    if (phrase === undefined) continue;
+    const match = pattern.exec(foldedText);
+    if (!match) continue;
     // "What is … about?" encloses the subject, which is not part of the request.
-    const requestText = phrase.startsWith('what') ? '' : phrase;
+    const phraseEnd = match.index + (match[0].startsWith('what') ? 0 : match[0].length);
+    const phraseTokens = tokenizeText(foldedText).filter(
+      ({ start, end }) => start < phraseEnd && end > match.index,
+    );
     return {
       labels,
-      words: tokenizeText(`${requestText} ${SUMMARY_MODIFIERS}`).map(({ word }) => word),
+      words: [...phraseTokens.map(({ word }) => word), ...SUMMARY_MODIFIERS.split(' ')],
     };
   }
   return null;
