@@ -1,5 +1,6 @@
 import { simpleParser } from 'mailparser';
 import { once } from 'node:events';
+import { appendFileSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import { SMTPServer } from 'smtp-server';
 
@@ -12,6 +13,8 @@ export interface ReceivedMail {
 interface MailServerOptions {
   host: string;
   port: number;
+  /** A file that gets one line of JSON per message, for tests in other processes. */
+  logPath?: string;
   onMail?: (mail: ReceivedMail) => void;
 }
 
@@ -23,6 +26,7 @@ function printMail({ to, subject, text }: ReceivedMail): void {
 export async function startMailServer({
   host,
   port,
+  logPath,
   onMail = printMail,
 }: MailServerOptions): Promise<{ url: string; stop(): Promise<void> }> {
   const server = new SMTPServer({
@@ -34,7 +38,9 @@ export async function startMailServer({
     },
     onData(stream, { envelope }, callback) {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
-        onMail({ to: envelope.rcptTo.map(({ address }) => address), subject, text });
+        const mail = { to: envelope.rcptTo.map(({ address }) => address), subject, text };
+        if (logPath) appendFileSync(logPath, `${JSON.stringify(mail)}\n`);
+        onMail(mail);
         callback();
       }, callback);
     },
