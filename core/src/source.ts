@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { errorCodeSchema } from './errors';
 import { languageCodeSchema, spokenLanguageSchema } from './languages';
+import { HOUR_MS } from './time';
 
 export const sourceKindSchema = z.enum(['link', 'file', 'recording']);
 export type SourceKind = z.infer<typeof sourceKindSchema>;
@@ -45,6 +46,10 @@ export const sourceSchema = z.object({
   errorCode: errorCodeSchema.nullable(),
   /** A more specific user message than that of `errorCode`. */
   errorMessage: z.string().nullable(),
+  /** Present from a transcript correction or an "Update notes" request until the notes are rewritten. */
+  notesUpdate: z
+    .object({ status: z.enum(['needed', 'running', 'failed']), changedAt: z.number() })
+    .nullish(),
   /** Incremented with every server write to the source's content; the phone's cache compares it. */
   contentVersion: z.number(),
   createdAt: z.number(),
@@ -66,4 +71,15 @@ export function getSourceTypeLabel(source: Pick<Source, 'kind' | 'video' | 'mime
   if (source.video) return SITE_NAMES[source.video.site];
   if (source.kind === 'recording') return 'Recording';
   return source.mimeType.startsWith('video/') ? 'Video file' : 'Audio file';
+}
+
+/** A task that was killed on its last attempt cannot report it, so an old `running` counts as failed. */
+export function getNotesUpdateStatus(
+  { notesUpdate }: Source,
+  nowMs: number,
+): 'needed' | 'running' | 'failed' | null {
+  if (!notesUpdate) return null;
+  return notesUpdate.status === 'running' && nowMs - notesUpdate.changedAt > HOUR_MS
+    ? 'failed'
+    : notesUpdate.status;
 }

@@ -36,7 +36,7 @@ export function SegmentedControl<Value extends string>({
             }}
             className={clsx(
               'min-h-[38px] flex-1 flex-row items-center justify-center gap-1.5 rounded-full px-2 active:opacity-70',
-              isSelected && 'bg-surface dark:bg-border',
+              isSelected && 'bg-selectedSegment',
             )}
           >
             {option.icon && <Icon name={option.icon} size={17} color={color} />}

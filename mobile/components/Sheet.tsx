@@ -90,7 +90,7 @@ export function SheetScreen({
           <View
             aria-modal
             onAccessibilityEscape={onClose}
-            className="shrink rounded-t-sheet border-border bg-background dark:border-t"
+            className="shrink rounded-t-sheet border-t border-sheetEdge bg-background"
             style={{ paddingBottom }}
           >
             <GestureDetector gesture={drag}>

@@ -1,7 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button } from './Button';
-import { BottomSheet } from './Sheet';
+import { FormSheet } from './FormSheet';
 import { TextField } from './TextField';
 
 interface TextPromptSheetProps {
@@ -35,7 +33,6 @@ export function TextPromptSheet({
   ...sheetProps
 }: TextPromptSheetProps): ReactElement {
   const [draft, setDraft] = useState<string | null>(null);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const text = draft ?? initialText;
   const isSubmittable = allowsEmpty || text.trim() !== '';
 
@@ -45,34 +42,15 @@ export function TextPromptSheet({
     onSubmit(text.trim());
   }
 
-  function requestClose(): void {
-    if (text === initialText || isConfirmingDiscard) onClose();
-    else setIsConfirmingDiscard(true);
-  }
-
-  function resetDraft(): void {
-    setDraft(null);
-    setIsConfirmingDiscard(false);
-  }
-
   return (
-    <BottomSheet
+    <FormSheet
       {...sheetProps}
-      onClose={requestClose}
-      onClosed={resetDraft}
-      footer={
-        <View className="flex-row gap-2">
-          {isConfirmingDiscard && (
-            <Button label="Discard changes" variant="danger" className="flex-1" onPress={onClose} />
-          )}
-          <Button
-            label={submitLabel}
-            isDisabled={!isSubmittable}
-            className="flex-1"
-            onPress={submitText}
-          />
-        </View>
-      }
+      onClose={onClose}
+      onClosed={() => setDraft(null)}
+      hasChanges={text !== initialText}
+      isValid={isSubmittable}
+      submitLabel={submitLabel}
+      onSubmit={() => onSubmit(text.trim())}
     >
       <TextField
         label={label}
@@ -86,6 +64,6 @@ export function TextPromptSheet({
         onSubmitEditing={isMultiline ? undefined : submitText}
       />
       {children}
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -7,12 +7,14 @@ import { createMediaCache, type MediaCache } from '../features/offline/mediaCach
 import { removeStorageArea } from '../features/offline/storageLayout';
 import { openWriteQueue, type WriteQueue } from '../features/offline/writeQueue';
 import { sendWrite } from '../features/offline/writes';
+import { openRecorder, type Recorder } from '../features/recorder/recorder';
 import { cacheSentWrite } from '../features/source/contentCache';
+import { openUploadQueue, type UploadQueue } from '../features/uploads/uploadQueue';
 import { createApiClient, type ApiClient } from '../services/apiClient';
 import type { Connectivity } from '../services/connectivity';
 import type { FileStore } from '../services/fileStore';
 import { createMediaStore, type MediaStore } from '../services/mediaStore';
-import type { BaseServices } from '../services/services';
+import type { Services } from '../services/services';
 
 /** The state and clients of the signed-in user. Nothing in it is shared between accounts. */
 export interface Account {
@@ -27,6 +29,8 @@ export interface Account {
   mediaStore: MediaStore;
   mediaCache: MediaCache;
   writeQueue: WriteQueue;
+  uploadQueue: UploadQueue;
+  recorder: Recorder;
 }
 
 const MAX_QUERY_RETRY_COUNT = 2;
@@ -46,41 +50,55 @@ export function createQueryClient(): QueryClient {
 }
 
 export async function openAccount(
-  { config, firestore, files, connectivity }: BaseServices,
+  { config, firestore, files, connectivity, microphone }: Services,
   user: FirebaseUser,
 ): Promise<Account> {
   const userId = user.uid;
   const api = createApiClient(config.apiUrl, () => user.getIdToken());
   const cacheFiles = createCacheFiles(files, userId);
+  const queryClient = createQueryClient();
   const mediaStore = createMediaStore({ api, files });
-  const account: Account = {
+  const mediaCache = createMediaCache({
+    files,
+    directory: cacheFiles.directory,
+    getUrl: (mediaKey) => mediaStore.getUrl(mediaKey),
+  });
+  const writeQueue = await openWriteQueue({
+    userId,
+    connectivity,
+    async sendWrite(write) {
+      await sendWrite(firestore, api, write);
+      await cacheSentWrite({ userId, cacheFiles, queryClient }, write);
+    },
+  });
+  const uploadQueue = await openUploadQueue({
+    userId,
+    files,
+    mediaStore,
+    writeQueue,
+    connectivity,
+  });
+  const recorder = await openRecorder({ userId, files, microphone, uploadQueue });
+  return {
     userId,
     api,
     firestore,
     files,
     connectivity,
-    queryClient: createQueryClient(),
+    queryClient,
     cacheFiles,
     mediaStore,
-    mediaCache: createMediaCache({
-      files,
-      directory: cacheFiles.directory,
-      getUrl: (mediaKey) => mediaStore.getUrl(mediaKey),
-    }),
-    writeQueue: await openWriteQueue({
-      userId,
-      connectivity,
-      async sendWrite(write) {
-        await sendWrite(firestore, api, write);
-        await cacheSentWrite(account, write);
-      },
-    }),
+    mediaCache,
+    writeQueue,
+    uploadQueue,
+    recorder,
   };
-  return account;
 }
 
 /** Stops the account's work and leaves its stored data. */
 export async function closeAccount(account: Account): Promise<void> {
+  await account.recorder.close();
+  account.uploadQueue.stop();
   account.writeQueue.stop();
   account.mediaCache.close();
   await account.cacheFiles.close();

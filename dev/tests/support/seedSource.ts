@@ -1,14 +1,32 @@
+import type { SourceContent } from '@cuebook/core/content';
 import { createTimeId } from '@cuebook/core/ids';
-import { getResultPath, getSourceCollectionPath, getSourcePath } from '@cuebook/core/paths';
-import { PROCESSING_STEPS } from '@cuebook/core/source';
-import { createSegmentId } from '@cuebook/core/transcript';
+import {
+  getResultPath,
+  getSourceCollectionPath,
+  getSourcePath,
+  type SourceAddress,
+} from '@cuebook/core/paths';
+import { PROCESSING_STEPS, type Source } from '@cuebook/core/source';
+import { createSegmentId, type StoredSegment } from '@cuebook/core/transcript';
+import type { Firestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
+
+export interface SourceFixture {
+  address: SourceAddress;
+  source: Source;
+  content: SourceContent;
+  segments: StoredSegment[];
+}
 
 const SEGMENT_DURATION_MS = 6000;
 const SEGMENTS_PER_PAGE = 50;
 
 /** A ready source with one six-second segment per text, alternating between two speakers. */
-export function buildSource(userId, texts, sourceFields = {}) {
+export function buildSource(
+  userId: string,
+  texts: string[],
+  sourceFields: Partial<Source> = {},
+): SourceFixture {
   const sourceId = sourceFields.id ?? randomUUID();
   const segments = texts.map((text, index) => ({
     id: createSegmentId(index * SEGMENT_DURATION_MS),
@@ -24,7 +42,7 @@ export function buildSource(userId, texts, sourceFields = {}) {
       segments: segments.slice(index, index + SEGMENTS_PER_PAGE),
     });
   }
-  const source = {
+  const source: Source = {
     id: sourceId,
     userId,
     title: 'Test source',
@@ -69,29 +87,43 @@ export function buildSource(userId, texts, sourceFields = {}) {
   return { address: { userId, sourceId }, source, content, segments };
 }
 
+/** The `[path, data]` of each document of the result of `buildSource`. */
+export function listSourceDocuments({
+  address,
+  source,
+  content,
+}: SourceFixture): [string, object][] {
+  const documents: [string, object][] = [
+    [getSourcePath(address), source],
+    [getResultPath(address, 'visuals'), { frames: content.frames }],
+  ];
+  for (const collection of [
+    'speakers',
+    'segmentPages',
+    'translations',
+    'translationPages',
+  ] as const) {
+    for (const document of content[collection])
+      documents.push([`${getSourceCollectionPath(address, collection)}/${document.id}`, document]);
+  }
+  if (content.notes) documents.push([getResultPath(address, 'notes'), content.notes]);
+  if (content.podcast) documents.push([getResultPath(address, 'podcast'), content.podcast]);
+  return documents;
+}
+
 /** Writes the result of `buildSource`, with any changes to its `content`, to Firestore. */
-export async function saveSource(firestore, { address, source, content }) {
-  const batch = firestore.batch().set(firestore.doc(getSourcePath(address)), source);
-  for (const collection of ['speakers', 'segmentPages', 'translations', 'translationPages']) {
-    for (const document of content[collection]) {
-      batch.set(
-        firestore.collection(getSourceCollectionPath(address, collection)).doc(document.id),
-        document,
-      );
-    }
-  }
-  const results = {
-    notes: content.notes,
-    visuals: { frames: content.frames },
-    podcast: content.podcast,
-  };
-  for (const [resultId, result] of Object.entries(results)) {
-    if (result) batch.set(firestore.doc(getResultPath(address, resultId)), result);
-  }
+export async function saveSource(firestore: Firestore, fixture: SourceFixture): Promise<void> {
+  const batch = firestore.batch();
+  for (const [path, data] of listSourceDocuments(fixture)) batch.set(firestore.doc(path), data);
   await batch.commit();
 }
 
-export async function seedSource(firestore, userId, texts, sourceFields = {}) {
+export async function seedSource(
+  firestore: Firestore,
+  userId: string,
+  texts: string[],
+  sourceFields: Partial<Source> = {},
+): Promise<SourceFixture> {
   const fixture = buildSource(userId, texts, sourceFields);
   await saveSource(firestore, fixture);
   return fixture;

@@ -1,4 +1,3 @@
-import { CuebookError } from '@cuebook/core/errors';
 import { getUserPath } from '@cuebook/core/paths';
 import { createUser } from '@cuebook/core/user';
 import { createApi } from '@cuebook/functions/runtime/createApi';
@@ -8,20 +7,9 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { PROJECT_ID } from '../../stack/stackAddresses';
+import { createApiCaller, exchangeCustomToken } from '../../stack/stackClient';
 import { createInMemoryTaskQueue } from './inMemoryTaskQueue';
-
-/** The Auth emulator's REST API signs in to the project that the emulator was started with. */
-const AUTH_PROJECT_ID = 'demo-cuebook';
-
-async function exchangeCustomToken(token) {
-  const url = `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=test`;
-  const response = await fetch(url, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify({ token, returnSecureToken: true }),
-  });
-  return (await response.json()).idToken;
-}
 
 /**
  * Serves `modules` in this process against the Firestore and Auth emulators. Each server has its
@@ -38,7 +26,8 @@ export async function startTestServer(modules, dependencies = {}) {
     { projectId: `demo-${randomUUID().slice(0, 8)}` },
     randomUUID(),
   );
-  const authApp = initializeApp({ projectId: AUTH_PROJECT_ID }, randomUUID());
+  // The Auth emulator's REST API signs in to the project that the emulator was started with.
+  const authApp = initializeApp({ projectId: PROJECT_ID }, randomUUID());
   const taskQueue = createInMemoryTaskQueue(
     () => context,
     modules.flatMap((module) => module.taskHandlers ?? []),
@@ -61,18 +50,8 @@ export async function startTestServer(modules, dependencies = {}) {
   await once(httpServer, 'listening');
   const apiUrl = `http://127.0.0.1:${httpServer.address().port}`;
 
-  /** Rejects with the `CuebookError` of an error response. */
-  async function callApi(endpoint, body, headers = {}) {
-    const response = await fetch(apiUrl + endpoint.path, {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json', ...headers },
-      body: JSON.stringify(body),
-    });
-    const result = await response.json();
-    if (!response.ok)
-      throw new CuebookError(result.errorCode, result.message, { userMessage: result.userMessage });
-    return endpoint.response.parse(result);
-  }
+  const callApi = (endpoint, body, headers = {}) =>
+    createApiCaller(apiUrl, headers)(endpoint, body);
 
   return {
     context,

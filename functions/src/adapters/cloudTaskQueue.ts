@@ -1,12 +1,13 @@
-import { FirebaseFunctionsError, type Functions } from 'firebase-admin/functions';
+import type { Functions } from 'firebase-admin/functions';
 import { createHash } from 'node:crypto';
 import type { TaskQueue } from '../ports/taskQueue';
 
-export function createCloudTaskQueue(functions: Functions): TaskQueue {
+/** Firebase names a function of an exported group `<groupName>-<name>`. */
+export function createCloudTaskQueue(functions: Functions, groupName: string): TaskQueue {
   return {
     async enqueueTask(task, payload, deduplicationKey) {
       try {
-        await functions.taskQueue(task.name).enqueue(
+        await functions.taskQueue(`${groupName}-${task.name}`).enqueue(
           { payload },
           {
             id: createHash('sha256').update(deduplicationKey).digest('hex'),
@@ -15,7 +16,9 @@ export function createCloudTaskQueue(functions: Functions): TaskQueue {
         );
       } catch (error) {
         const isDuplicate =
-          error instanceof FirebaseFunctionsError && error.code === 'functions/task-already-exists';
+          error instanceof Error &&
+          'code' in error &&
+          error.code === 'functions/task-already-exists';
         if (!isDuplicate) throw error;
       }
     },

@@ -51,6 +51,7 @@ interface SourceEdits {
 
 /** Each edit shows at once and is sent when the phone is online. */
 export function useSourceEdits(): SourceEdits {
+  const { uploadQueue } = useAccount();
   const enqueueWrite = useEnqueueWrite();
   const getPath = (source: Source): string =>
     getSourcePath({ userId: source.userId, sourceId: source.id });
@@ -65,10 +66,15 @@ export function useSourceEdits(): SourceEdits {
         { kind: 'update', path: getPath(source), data: { collectionId } },
         `Move “${source.title}”`,
       ),
-    deleteSource: (source) =>
+    deleteSource(source) {
+      const upload = uploadQueue.store
+        .getState()
+        .uploads.find(({ sourceId }) => sourceId === source.id);
+      if (upload) return void uploadQueue.cancel(upload.id);
       enqueueWrite(
         { kind: 'call', path: deleteSourceEndpoint.path, data: { sourceId: source.id } },
         `Delete “${source.title}”`,
-      ),
+      );
+    },
   };
 }

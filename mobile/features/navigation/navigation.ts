@@ -25,3 +25,7 @@ export function openSource(
     },
   });
 }
+
+export function openTranslateSheet(sourceId: string): void {
+  router.push({ pathname: '/translate', params: { sourceId } });
+}

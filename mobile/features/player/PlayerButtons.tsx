@@ -16,7 +16,6 @@ const BUTTON_CLASS = 'h-11 min-w-11 items-center justify-center active:opacity-5
 export function PlayButton({ size = 44 }: { size?: number }): ReactElement {
   const playback = usePlayback();
   const isPlaying = usePlaybackState((state) => state.isPlaying);
-  const hasFailed = usePlaybackState((state) => state.hasFailed);
   return (
     <RoundButton
       icon={isPlaying ? 'pause' : 'play'}
@@ -24,7 +23,6 @@ export function PlayButton({ size = 44 }: { size?: number }): ReactElement {
       variant="inverse"
       size={size}
       iconSize={size * 0.44}
-      isDisabled={hasFailed}
       onPress={isPlaying ? playback.pause : playback.play}
     />
   );

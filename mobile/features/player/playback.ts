@@ -25,6 +25,8 @@ export interface PlaybackState {
   hasStarted: boolean;
   /** The player cannot load the media. */
   hasFailed: boolean;
+  /** The user asked to play and the failure prevented it. */
+  isPlayRefused: boolean;
 }
 
 /** The state of one piece of media. Commands given before a player is attached apply when it is. */
@@ -58,6 +60,7 @@ export function createPlayback(durationMs: number): Playback {
     repeatRange: null,
     hasStarted: false,
     hasFailed: false,
+    isPlayRefused: false,
   }));
   let controls: PlayerControls | null = null;
   let lastSeekAt = -Infinity;
@@ -89,7 +92,11 @@ export function createPlayback(durationMs: number): Playback {
     const state = store.getState();
     if (state.durationMs > 0 && state.positionMs >= state.durationMs - END_TOLERANCE_MS) seekTo(0);
     claimAudioFocus(pause);
-    store.setState({ isPlaying: !state.hasFailed, hasStarted: true });
+    store.setState({
+      isPlaying: !state.hasFailed,
+      isPlayRefused: state.hasFailed,
+      hasStarted: true,
+    });
     controls?.play();
   }
 
@@ -135,6 +142,10 @@ export function createPlayback(durationMs: number): Playback {
       store.setState((state) => ({ isPlaying, hasStarted: state.hasStarted || isPlaying }));
     },
     reportFailure: (hasFailed) =>
-      store.setState((state) => ({ hasFailed, isPlaying: state.isPlaying && !hasFailed })),
+      store.setState((state) => ({
+        hasFailed,
+        isPlaying: state.isPlaying && !hasFailed,
+        isPlayRefused: state.isPlaying && hasFailed,
+      })),
   };
 }

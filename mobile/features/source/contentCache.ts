@@ -13,16 +13,18 @@ export interface CachedContent {
   content: SourceContent;
 }
 
+type ContentStorage = Pick<Account, 'userId' | 'cacheFiles' | 'queryClient'>;
+
 function getCacheName(sourceId: string): string {
   return `content/${sourceId}`;
 }
 
-function readContentFile(account: Account, sourceId: string): Promise<CachedContent | null> {
+function readContentFile(account: ContentStorage, sourceId: string): Promise<CachedContent | null> {
   return account.cacheFiles.readJson<CachedContent>(getCacheName(sourceId));
 }
 
 export function getContentQueryOptions(
-  account: Account,
+  account: ContentStorage,
   sourceId: string,
 ): ReturnType<typeof queryOptions<CachedContent | null>> {
   return queryOptions<CachedContent | null>({
@@ -34,7 +36,7 @@ export function getContentQueryOptions(
 }
 
 /** Content enters memory only while a screen shows it; a prefetch writes just the file. */
-async function saveContent(account: Account, cached: CachedContent): Promise<void> {
+async function saveContent(account: ContentStorage, cached: CachedContent): Promise<void> {
   const { sourceId } = cached.content;
   const { queryKey } = getContentQueryOptions(account, sourceId);
   const shown = account.queryClient.getQueryData(queryKey);
@@ -69,7 +71,7 @@ export function applyTranscriptWrites(content: SourceContent, writes: Write[]): 
 }
 
 /** Keeps a sent transcript edit visible until the next fetch includes it. */
-export async function cacheSentWrite(account: Account, write: Write): Promise<void> {
+export async function cacheSentWrite(account: ContentStorage, write: Write): Promise<void> {
   if (write.kind !== 'call' || write.path !== editTranscriptEndpoint.path) return;
   const cached = await readContentFile(
     account,

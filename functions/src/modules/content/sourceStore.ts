@@ -25,7 +25,10 @@ function parseSource(snapshot: DocumentSnapshot | undefined, sourceId: string): 
 }
 
 /** Throws `not_found` when the source does not exist. */
-export async function readSource(context: ServerContext, address: SourceAddress): Promise<Source> {
+export async function readSource(
+  context: Pick<ServerContext, 'firestore'>,
+  address: SourceAddress,
+): Promise<Source> {
   return parseSource(await context.firestore.doc(getSourcePath(address)).get(), address.sourceId);
 }
 
@@ -75,7 +78,7 @@ export function markContentChanged(
 
 /** The documents in ID order. */
 export async function readSourceCollection<Document>(
-  context: ServerContext,
+  context: Pick<ServerContext, 'firestore'>,
   address: SourceAddress,
   collection: SourceCollection,
   schema: z.ZodType<Document>,
@@ -87,7 +90,7 @@ export async function readSourceCollection<Document>(
 }
 
 export async function readResult<Document>(
-  context: ServerContext,
+  context: Pick<ServerContext, 'firestore'>,
   address: SourceAddress,
   resultId: ResultId,
   schema: z.ZodType<Document>,
@@ -97,7 +100,7 @@ export async function readResult<Document>(
 }
 
 export async function readSourceContent(
-  context: ServerContext,
+  context: Pick<ServerContext, 'firestore'>,
   address: SourceAddress,
 ): Promise<SourceContent> {
   const [speakers, segmentPages, translations, translationPages, notes, visuals, podcast] =
