@@ -23,7 +23,7 @@ function createProject(platform) {
   const { '\\.[jt]sx?$': _scriptTransform, ...assetTransforms } = preset.transform;
   return {
     ...preset,
-    roots: ['<rootDir>/mobile', '<rootDir>/dev/tests/app', '<rootDir>/dev/bench/app'],
+    roots: ['<rootDir>/mobile', '<rootDir>/dev/tests/app'],
     testMatch: ['<rootDir>/{mobile,dev/tests/app}/**/*.test.{ts,tsx}'],
     transform: {
       '\\.m?[jt]sx?$': [

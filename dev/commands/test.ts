@@ -16,7 +16,7 @@ const hasFailed = await withTemporaryStack(async (addresses) => {
     env: getStackEnvironment(addresses),
   });
   const vitest = await run('vitest', ['run', '--maxWorkers=100%', ...filterArguments]);
-  const jest = await run('jest', ['--verbose', '--maxWorkers=2', ...filterArguments]);
+  const jest = await run('jest', ['--verbose', '--silent', '--maxWorkers=2', ...filterArguments]);
   return vitest.failed || jest.failed;
 });
 process.exitCode = hasFailed ? 1 : 0;

@@ -8,6 +8,8 @@ export interface StackAddresses {
   apiUrl: string;
   notionUrl: string;
   printerUrl: string;
+  /** Holds each sent mail as one line of JSON. */
+  mailLogPath: string;
   /** The media of the sample link, which the app plays in place of an embedded player. */
   sampleVideo: { videoId: string; url: string };
   /** Set while Metro serves the browser preview. */

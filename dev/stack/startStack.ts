@@ -85,7 +85,10 @@ export async function startStack({
       startNotionServer({ host, port: 0, statePath: join(directory, 'notion.json') }),
     );
     const printer = await trackServer(startPrinterServer({ host, port: 0 }));
-    const mail = await trackServer(startMailServer({ ...internalAddress, onMail }));
+    const mailLogPath = join(directory, 'mail.jsonl');
+    const mail = await trackServer(
+      startMailServer({ ...internalAddress, onMail, logPath: mailLogPath }),
+    );
     const recognizer = await trackServer(startRecognizerServer(internalAddress));
     const voices = await trackServer(startVoiceServer(internalAddress));
 
@@ -113,6 +116,7 @@ export async function startStack({
         apiUrl,
         notionUrl: notion.url,
         printerUrl: printer.url,
+        mailLogPath,
         sampleVideo,
       },
       functionsBundle,
