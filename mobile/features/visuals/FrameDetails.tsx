@@ -33,7 +33,7 @@ export function FrameDetails({ item }: { item: FrameItem }): ReactElement {
           <SegmentedControl
             options={TEXT_OPTIONS}
             value={selectedText}
-            onChange={setSelectedText}
+            onChange={(value) => setSelectedText(value)}
           />
         ) : null}
         <Text selectable variant="callout" color={text ? 'textSecondary' : 'textTertiary'}>

@@ -1,14 +1,14 @@
 import { MINUTE_MS } from '@cuebook/core/time';
 import { describeScene, type SceneDescription } from './describeScene';
 import { detectScenes, getSceneStartMs, type DetectedScene } from './detectScenes';
-import { selectKeyFrames } from './keyFrames';
+import { selectScenes } from './selectScenes';
 import { createTextRecognizer } from './textRecognizer';
 import type { Size, TimeInterval } from './types';
 import { probeVideoStream, type VideoInput } from './videoStream';
 
 /** Of a task's 30 minutes. Frames that are left by then get no OCR. */
 const OCR_DEADLINE_MS = 24 * MINUTE_MS;
-/** Three times the width of a list row's thumbnail, and enough for a card at a glance. */
+/** Pixels on the longer side; sharp in a list row on a screen with three pixels per point. */
 const THUMBNAIL_LENGTH = 480;
 const THUMBNAIL_QUALITY = 72;
 
@@ -46,15 +46,6 @@ async function describeScenes(
   }
 }
 
-/** Photographs within a deck are slides. Elsewhere they are camera shots, of which a few suffice. */
-function removeSurplusShots(scenes: DescribedScene[], durationMs: number): DescribedScene[] {
-  const shots = scenes.filter((scene) => scene.kind === 'frame');
-  const isDeck = shots.length <= scenes.length / 2;
-  if (isDeck) return scenes;
-  const keyFrames = selectKeyFrames(shots, durationMs);
-  return scenes.filter((scene) => scene.kind !== 'frame' || keyFrames.includes(scene));
-}
-
 /** Yields one frame per slide, and a few for footage, ordered by `timeMs`. */
 export async function* captureFrames(input: VideoInput): AsyncIterable<CapturedFrame> {
   const deadlineMs = performance.now() + OCR_DEADLINE_MS;
@@ -62,7 +53,7 @@ export async function* captureFrames(input: VideoInput): AsyncIterable<CapturedF
   if (!video) return;
   const { default: sharp } = await import('sharp');
   const scenes = await describeScenes(await detectScenes(video), deadlineMs);
-  for (const scene of removeSurplusShots(scenes, video.durationMs)) {
+  for (const scene of selectScenes(scenes, video.durationMs)) {
     const { view, ...frame } = scene;
     const thumbnail = await sharp(frame.image)
       .resize(THUMBNAIL_LENGTH, THUMBNAIL_LENGTH, { fit: 'inside', withoutEnlargement: true })

@@ -1,7 +1,8 @@
 import type { FrameKind } from '@cuebook/core/visuals';
-import type { Shapes } from './findShapes';
+import { isInSubtitleZone, type Shapes } from './findShapes';
+import type { Title } from './findTitle';
 import type { TextLine } from './textRecognizer';
-import type { Box } from './types';
+import type { Box, Size } from './types';
 
 /** Pixels within which two edges count as level. */
 const ALIGNMENT_TOLERANCE = 8;
@@ -18,8 +19,9 @@ const MIN_BOX_POSITION_COUNT = 5;
 export interface FrameFeatures {
   hasPlainBackground: boolean;
   lines: TextLine[];
-  /** The title's distance from the top, as a share of the height; 0 without a title. */
-  titleTopShare: number;
+  title: Title | null;
+  /** Of the image to which `lines` and `title` refer. */
+  textImageSize: Size;
   shapes: Shapes;
 }
 
@@ -31,8 +33,10 @@ function isLevel(first: number, second: number): boolean {
   return Math.abs(first - second) <= ALIGNMENT_TOLERANCE;
 }
 
-function hasText({ lines, shapes }: FrameFeatures): boolean {
-  const words = lines.flatMap((line) => line.text.match(/\p{L}{3,}/gu) ?? []);
+function hasText({ lines, textImageSize, shapes }: FrameFeatures): boolean {
+  const words = lines
+    .filter((line) => !isInSubtitleZone(line.top, textImageSize))
+    .flatMap((line) => line.text.match(/\p{L}{3,}/gu) ?? []);
   return words.length >= MIN_SLIDE_WORD_COUNT || shapes.textShare >= MIN_TEXT_SHARE;
 }
 
@@ -87,9 +91,9 @@ function hasVariedBoxes({ horizontalRules }: Shapes): boolean {
 }
 
 export function classifyFrame(features: FrameFeatures): FrameKind {
-  const { lines, shapes } = features;
+  const { lines, title, textImageSize, shapes } = features;
   if (!features.hasPlainBackground) return hasText(features) ? 'slide' : 'frame';
   if (hasTickLabels(lines) || hasAxis(shapes)) return 'chart';
-  if (features.titleTopShare > MAX_HEADING_TOP_SHARE) return 'slide';
+  if (title && title.top > textImageSize.height * MAX_HEADING_TOP_SHARE) return 'slide';
   return hasLargeDrawings(shapes) || hasVariedBoxes(shapes) ? 'diagram' : 'slide';
 }

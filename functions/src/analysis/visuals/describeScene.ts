@@ -10,6 +10,8 @@ import type { TextRecognizer } from './textRecognizer';
 /** Keeps the visuals document of a 5-hour source under Firestore's 1 MiB limit. */
 const MAX_TEXT_LENGTH = 1200;
 
+/** A photograph with fewer rows of letters is not worth the time that OCR takes. */
+const MIN_READABLE_TEXT_SHARE = 0.05;
 /** OCR reads stray characters in logos, arrows and photographs. */
 const WORD_OR_NUMBER = /\p{L}{3}|\d{2}|\d[.,%]/u;
 
@@ -25,14 +27,20 @@ export async function describeScene(
   { image, view }: DetectedScene,
   recognizer: Pick<TextRecognizer, 'recognizeLines'>,
 ): Promise<SceneDescription> {
+  const shapes = await findShapes(image, view.mask);
+  const isPlain = hasPlainBackground(view.sample);
+  if (!isPlain && shapes.textShare < MIN_READABLE_TEXT_SHARE)
+    return { kind: 'frame', caption: '', text: '' };
+
   const inkImage = await createInkImage(image);
   const lines = await recognizer.recognizeLines(await encodeInkImage(inkImage));
   const title = findTitle(lines, inkImage.height);
   const kind = classifyFrame({
-    hasPlainBackground: hasPlainBackground(view.sample),
+    hasPlainBackground: isPlain,
     lines,
-    titleTopShare: (title?.top ?? 0) / inkImage.height,
-    shapes: await findShapes(image, view.mask),
+    title,
+    textImageSize: inkImage,
+    shapes,
   });
   return {
     kind,

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@cuebook/core/time';
 import pLimit from 'p-limit';
 import { decodeImages, DECODER_CONCURRENCY } from './decodeFrames';
-import { createFootageTracker, selectKeyFrames } from './keyFrames';
+import { createFootageTracker } from './footageTracker';
 import { sampleVideo } from './sampleVideo';
 import type { Scene } from './scene';
 import { createSlideTracker } from './slideTracker';
@@ -28,7 +28,7 @@ async function findScenes(video: VideoStream, timeBudgetMs: number): Promise<Sce
       footageTracker.addView(view);
     }
   }
-  return [...slideTracker.finish(), ...selectKeyFrames(footageTracker.finish(), video.durationMs)];
+  return [...slideTracker.finish(), ...footageTracker.finish()];
 }
 
 function getImageSize({ width, height }: Size): Size {
@@ -62,7 +62,7 @@ export function getSceneStartMs(scene: Scene): number {
   return scene.intervals[0]?.startMs ?? scene.view.startMs;
 }
 
-/** One image per slide and a few for the footage between slides, in order of first appearance. */
+/** One image per slide and per stretch of footage, in order of first appearance. */
 export async function detectScenes(
   video: VideoStream,
   timeBudgetMs = SAMPLING_TIME_BUDGET_MS,

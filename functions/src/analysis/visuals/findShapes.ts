@@ -18,6 +18,7 @@ const MIN_WORD_ASPECT_RATIO = 2;
 const MIN_OUTLINE_PIXEL_COUNT = 5000;
 /** The still background of an inset camera surrounds its moving part. */
 const MASK_MARGIN_CELLS = 3;
+const SUBTITLE_ZONE_TOP_SHARE = 0.72;
 /** A table or a panel has fewer pixels outside its rules, even when a cursor touches it. */
 const MIN_CURVED_PIXEL_COUNT = 200;
 
@@ -30,7 +31,7 @@ export interface Shapes {
   size: Size;
   horizontalRules: Box[];
   verticalRules: Box[];
-  /** The share of all outline pixels that form rows of letters. */
+  /** The share of all outline pixels that form rows of letters above the subtitle zone. */
   textShare: number;
   /** Tall shapes that are more than straight lines. */
   drawings: Box[];
@@ -92,6 +93,11 @@ function findRules(outlines: Grid, direction: 'horizontal' | 'vertical'): Region
   );
 }
 
+/** Burned-in subtitles and name captions do not make footage a slide. */
+export function isInSubtitleZone(top: number, imageSize: Size): boolean {
+  return top > imageSize.height * SUBTITLE_ZONE_TOP_SHARE;
+}
+
 function countPixels(regions: Region[]): number {
   return regions.reduce((count, region) => count + region.cellIndexes.length, 0);
 }
@@ -129,13 +135,14 @@ export async function findShapes(jpeg: Uint8Array, mask: Grid): Promise<Shapes> 
   const isCurved = (region: Region): boolean =>
     region.cellIndexes.filter((index) => !rulePixels.has(index)).length >= MIN_CURVED_PIXEL_COUNT;
   const regions = findRegions(outlines).filter(({ height }) => height >= MIN_GLYPH_HEIGHT);
+  const textRegions = findTextRegions(regions).filter(
+    ({ top }) => !isInSubtitleZone(top, outlines),
+  );
   return {
     size: { width: outlines.width, height: outlines.height },
     horizontalRules,
     verticalRules,
-    textShare:
-      countPixels(findTextRegions(regions)) /
-      Math.max(MIN_OUTLINE_PIXEL_COUNT, countPixels(regions)),
+    textShare: countPixels(textRegions) / Math.max(MIN_OUTLINE_PIXEL_COUNT, countPixels(regions)),
     drawings: regions.filter((region) => region.height > MAX_GLYPH_HEIGHT && isCurved(region)),
   };
 }

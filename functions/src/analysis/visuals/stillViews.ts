@@ -1,5 +1,5 @@
 import type { Grid } from './cellGrid';
-import { containsContent, isUnchanged } from './compareFrames';
+import { containsContent, countEdges, isUnchanged } from './compareFrames';
 import { hasPlainBackground } from './plainBackground';
 import type { SampleBatch } from './sampleVideo';
 import type { FrameSample, TimeInterval } from './types';
@@ -8,6 +8,7 @@ import type { FrameSample, TimeInterval } from './types';
 const MIN_STILL_DURATION_MS = 1000;
 /** A sample that stands for this long is a key frame whose gap was not decoded. */
 const MIN_UNDECODED_GAP_MS = 5000;
+const MIN_COMPLETE_EDGE_SHARE = 0.97;
 
 /** A time during which the picture stays the same outside `mask`, or one sample of motion. */
 export interface View extends TimeInterval {
@@ -29,11 +30,17 @@ function groupUnchangedSamples({ samples, mask }: SampleBatch): Run[] {
   return runs;
 }
 
-/** Prefers a key frame, which is sharp and decodes at once; a run's ends can touch a transition. */
+/**
+ * A run's ends can touch a transition. A key frame is sharpest and decodes at once, but only a late
+ * sample has the build steps that were too small, or too close to the presenter, to end the run.
+ */
 function selectSample(run: Run): FrameSample {
   const innerSamples = run.length > 2 ? run.slice(1, -1) : run;
+  const lateSample = innerSamples.at(-1) ?? run[0];
   const keyFrame = innerSamples.findLast((sample) => sample.timeMs === sample.keyFrameTimeMs);
-  return keyFrame ?? run[Math.floor(run.length / 2)] ?? run[0];
+  const isComplete =
+    keyFrame && countEdges(keyFrame) >= countEdges(lateSample) * MIN_COMPLETE_EDGE_SHARE;
+  return isComplete ? keyFrame : lateSample;
 }
 
 export function splitIntoViews(batch: SampleBatch): View[] {
