@@ -15,7 +15,7 @@ const SPANISH_SUBTITLES = formatSrt([
   [4, 8, 'Este proceso necesita muchos siglos y también mucha agua de las montañas.'],
 ]);
 
-let shortAudio, longAudio, video;
+let shortAudio, longAudio, video, art, episode;
 
 beforeAll(async () => {
   shortAudio = await generateMedia('short.wav', 8, SPEECH);
@@ -26,6 +26,9 @@ beforeAll(async () => {
     "volume=0:enable='gt(mod(t,44),6)'",
   ]);
   video = await generateMedia('video.mp4', 8, [...SPEECH, ...PICTURE, '-pix_fmt', 'yuv420p']);
+  art = await generateMedia('art.jpg', 0.5, PICTURE);
+  const episodeOptions = [...SPEECH, '-i', 'art.jpg', '-map', '0', '-map', '1', '-c:v', 'copy'];
+  episode = await generateMedia('episode.mp3', 8, episodeOptions, { 'art.jpg': art });
 });
 
 describe('a file', () => {
@@ -148,21 +151,26 @@ describe('a file', () => {
 
     const { frames, segments } = await fixture.client.readContent(source.id);
     expect(frames[0].segmentIds).toContain(segments[0].id);
-    expect(source.coverKey).toBe(frames[0].thumbnailKey);
+    expect(await fixture.context.storage.getObjectSize(source.coverKey)).toBeGreaterThan(0);
     expect(await fixture.context.storage.getObjectSize(frames[0].imageKey)).toBeGreaterThan(0);
   });
 
   test('has its embedded art as the cover when it is audio', async () => {
-    const art = await generateMedia('art.jpg', 0.5, PICTURE);
-    const options = [...SPEECH, '-i', 'art.jpg', '-map', '0', '-map', '1', '-c:v', 'copy'];
-
-    const source = await fixture.client.processFile(
-      await generateMedia('episode.mp3', 8, options, { 'art.jpg': art }),
-    );
+    const source = await fixture.client.processFile(episode);
 
     expect(source.mimeType).toBe('audio/mpeg');
     expect(await fixture.context.storage.getObjectSize(source.coverKey)).toBeGreaterThan(0);
     expect((await fixture.client.readContent(source.id)).frames).toEqual([]);
+  });
+
+  test('is ready without a cover when its embedded art is damaged', async () => {
+    const artOffset = episode.indexOf(art);
+    const damagedEpisode = Buffer.from(episode).fill(1, artOffset, artOffset + art.length);
+
+    expect(await fixture.client.processFile(damagedEpisode)).toMatchObject({
+      status: 'ready',
+      coverKey: null,
+    });
   });
 
   test('is served with the type of its content, whatever the phone declared', async () => {

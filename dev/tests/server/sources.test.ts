@@ -345,6 +345,18 @@ describe('adding a link', () => {
     expect(preview.existingSourceId).toBe(source.id);
   });
 
+  test('refuses the 121st lookup of an hour without asking the site', async () => {
+    const { client, context } = fixture;
+    await client.callApi(previewLinkEndpoint, { text: VIDEO_URL });
+    await context.firestore
+      .doc(`users/${client.userId}/limits/linkLookups`)
+      .update({ requestCount: 120 });
+
+    await expectRefusal(client, client.addLink(), 'rate_limited');
+
+    expect(context.videoSite.getMetadata).toHaveBeenCalledTimes(1);
+  });
+
   test('shortens a long title between characters', async () => {
     mockMetadata({ title: `${'a'.repeat(299)}🌊🌊` });
 

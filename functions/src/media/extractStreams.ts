@@ -1,12 +1,12 @@
+import { MAX_SUBTITLE_SIZE_BYTES } from '@cuebook/core/limits';
 import type { MediaPrograms } from '../context';
 import { runFfmpeg, streamFfmpeg } from './ffmpeg';
 import type { MediaStream } from './probeMedia';
-import { MAX_SUBTITLE_SIZE_BYTES } from '@cuebook/core/limits';
 
 /** Inserts silence for a late start and for gaps, so that sample positions equal player times. */
 export const FILL_GAPS_FILTER = 'aresample=async=1:first_pts=0';
 
-const COVER_WIDTH = 480;
+const STILL_WIDTH = 640;
 
 /** Yields s16le mono PCM at 16 kHz. Stops at `durationMs`, even if the stream is longer. */
 export function decodeSpeechAudio(
@@ -41,7 +41,7 @@ export async function extractSubtitles(
 }
 
 /** A JPEG of the frame at `timeMs`; empty when the stream has ended by then. */
-export function extractCover(
+export function extractStill(
   programs: MediaPrograms,
   url: string,
   stream: MediaStream,
@@ -51,7 +51,7 @@ export function extractCover(
     input: url,
     inputOptions: timeMs > 0 ? ['-ss', `${timeMs}ms`] : [],
     outputOptions: [
-      ...['-map', `0:${stream.index}`, '-frames:v', '1', '-vf', `scale=${COVER_WIDTH}:-2`],
+      ...['-map', `0:${stream.index}`, '-frames:v', '1', '-vf', `scale=${STILL_WIDTH}:-2`],
       ...['-q:v', '4', '-f', 'mjpeg', 'pipe:1'],
     ],
   });

@@ -29,7 +29,8 @@ export const processChunkTask: TaskDefinition<StepPayload> = {
   ...processSourceTask,
   name: 'processChunk',
   instanceConcurrency: 3,
-  maxConcurrentDispatches: 60,
+  // About 1.5 times the recognizer's slots; more requests would time out in the server's own queue.
+  maxConcurrentDispatches: 12,
 };
 
 /** Enqueuing a step of the same attempt again has no effect. */

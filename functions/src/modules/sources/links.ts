@@ -3,7 +3,7 @@ import { CuebookError } from '@cuebook/core/errors';
 import type { SpokenLanguage } from '@cuebook/core/languages';
 import { MAX_TITLE_LENGTH } from '@cuebook/core/limits';
 import { getWatchUrl, parseVideoLink } from '@cuebook/core/links';
-import type { SourceAddress } from '@cuebook/core/paths';
+import { getUserPath, type SourceAddress } from '@cuebook/core/paths';
 import { SITE_NAMES, type Source, type VideoReference } from '@cuebook/core/source';
 import type { z } from 'zod';
 import type { ServerContext } from '../../context';
@@ -16,16 +16,28 @@ import {
 } from '../pipeline/requirements';
 import { createRun } from '../pipeline/run';
 import { admitRuns, createQueuedRun } from '../pipeline/runQueue';
+import { countRequest } from '../usage/requestLimits';
 import { assertMinutesAvailable, assertTranslationAvailable } from './admission';
 import { buildSource, findCreatedSource, findLinkedSource, saveNewSource } from './createSource';
 
 /** With `MAX_TITLE_LENGTH`, keeps the run document below 1 MiB. */
 const MAX_CHAPTER_COUNT = 500;
+/** Previews and additions together. The sites block an address that sends too many requests. */
+const MAX_HOURLY_LOOKUP_COUNT = 120;
 
 type AddLinkRequest = z.output<typeof addLinkEndpoint.request>;
 
-async function resolveVideo(context: ServerContext, text: string): Promise<VideoReference> {
+async function resolveVideo(
+  context: ServerContext,
+  userId: string,
+  text: string,
+): Promise<VideoReference> {
   const link = parseVideoLink(text);
+  await countRequest(context, {
+    reference: context.firestore.doc(`${getUserPath(userId)}/limits/linkLookups`),
+    maxRequestCount: MAX_HOURLY_LOOKUP_COUNT,
+    refusalMessage: "That's a lot of links in one hour.",
+  });
   const finalLink =
     link.kind === 'short'
       ? parseVideoLink(await context.videoSite.resolveShortLink(link.url))
@@ -60,7 +72,7 @@ export async function previewLink(
   { userId }: Caller,
   { text }: { text: string },
 ): Promise<z.input<typeof previewLinkEndpoint.response>> {
-  const video = await resolveVideo(context, text);
+  const video = await resolveVideo(context, userId, text);
   const existingSource = await findLinkedSource(context, userId, getWatchUrl(video));
   if (existingSource) {
     // The notes stay reachable when the site has removed the video or turns the server away.
@@ -86,7 +98,7 @@ async function createLinkSource(
   address: SourceAddress,
   request: AddLinkRequest,
 ): Promise<Source> {
-  const video = await resolveVideo(context, request.text);
+  const video = await resolveVideo(context, address.userId, request.text);
   const url = getWatchUrl(video);
   const existingSource = await findLinkedSource(context, address.userId, url);
   if (existingSource) return existingSource;

@@ -3,11 +3,13 @@ import { getResultPath, type SourceAddress } from '@cuebook/core/paths';
 import { visualsSchema, type VisualFrame } from '@cuebook/core/visuals';
 import { captureFrames, type CapturedFrame } from '../../../analysis/visuals/captureFrames';
 import type { ServerContext } from '../../../context';
-import { extractCover } from '../../../media/extractStreams';
+import { extractStill } from '../../../media/extractStreams';
+import { logError } from '../../../runtime/log';
 import { markContentChanged } from '../../content/sourceStore';
 import { commitStep, type StepJob } from '../commitStep';
 import { getImageKey } from '../objectKeys';
 import { openMedia, type OpenedMedia } from '../openMedia';
+import { renderPictureCover, renderSlideCover } from '../renderCover';
 import { getDurationMs } from '../run';
 import { FRAMES_FILE, writeWorkFile } from '../workFiles';
 
@@ -43,16 +45,25 @@ async function storeFrame(
 }
 
 /** For a source without frames: a still of its video, or the art of an audio file. */
-async function storeCover(
+async function renderStillCover(
   context: ServerContext,
   { address, run }: StepJob,
   { url, media }: OpenedMedia,
-): Promise<string | null> {
+): Promise<Uint8Array | null> {
   const stream = media.video ?? media.picture;
   if (!stream) return null;
   const timeMs = media.video ? Math.round(getDurationMs(run) * COVER_POSITION_SHARE) : 0;
-  const image = await extractCover(context.programs, url, stream, timeMs);
-  return image.length > 0 ? storeImage(context, address, 'cover', image) : null;
+  try {
+    return await renderPictureCover(await extractStill(context.programs, url, stream, timeMs));
+  } catch (error) {
+    // Damaged art must not cost the user their notes.
+    logError('Cover was not rendered', error, { ...address });
+    return null;
+  }
+}
+
+function renderFrameCover({ kind, image }: CapturedFrame): Promise<Uint8Array> {
+  return kind === 'frame' ? renderPictureCover(image) : renderSlideCover(image);
 }
 
 /** Stores the frames and the cover. `writeNotes` links the frames to the final segments. */
@@ -60,6 +71,7 @@ export async function captureVisuals(context: ServerContext, job: StepJob): Prom
   const { address } = job;
   const input = await openMedia(context, job, 'video');
   const frames: StoredFrame[] = [];
+  let cover: Uint8Array | null = null;
   if (input.media.video) {
     const options = {
       programs: context.programs,
@@ -67,10 +79,12 @@ export async function captureVisuals(context: ServerContext, job: StepJob): Prom
       durationMs: getDurationMs(job.run),
     };
     for await (const frame of captureFrames(options)) {
+      cover ??= await renderFrameCover(frame);
       frames.push(await storeFrame(context, address, frame));
     }
   }
-  const coverKey = frames[0]?.thumbnailKey ?? (await storeCover(context, job, input));
+  cover ??= await renderStillCover(context, job, input);
+  const coverKey = cover && (await storeImage(context, address, 'cover', cover));
   await writeWorkFile(context, address, FRAMES_FILE, frames);
 
   await commitStep(context, address, 'visuals', (transaction, { source }) => {
