@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { LOOPBACK_ENVIRONMENT } from './environment';
 import { ROOT_DIRECTORY } from './paths';
-import { PROJECT_ID } from './stackAddresses';
+import { LOOPBACK_HOST, PROJECT_ID } from './stackAddresses';
 
 export interface EmulatorOptions {
   directory: string;
@@ -20,7 +20,7 @@ export interface EmulatorOptions {
 
 async function writeConfig({ directory, host, ports }: EmulatorOptions): Promise<void> {
   const getInternalAddress = async (): Promise<object> => ({
-    host: '127.0.0.1',
+    host: LOOPBACK_HOST,
     port: await getPort(),
   });
   const emulators = {

@@ -3,7 +3,7 @@ import getPort, { portNumbers } from 'get-port';
 import { setTimeout as delay } from 'node:timers/promises';
 import { LOOPBACK_ENVIRONMENT } from './environment';
 import { DEV_DIRECTORY } from './paths';
-import type { StackAddresses } from './stackAddresses';
+import { LOOPBACK_HOST, type StackAddresses } from './stackAddresses';
 
 export interface Metro {
   previewUrl: string;
@@ -17,7 +17,7 @@ export async function startMetro(
   output: 'inherit' | 'ignore',
 ): Promise<Metro> {
   const port = await getPort({ port: portNumbers(8081, 8180) });
-  const isLoopback = addresses.host === '127.0.0.1';
+  const isLoopback = addresses.host === LOOPBACK_HOST;
   const subprocess = execa(
     'expo',
     ['start', '--go', '--port', String(port), isLoopback ? '--localhost' : '--lan'],

@@ -1,4 +1,5 @@
 export const PROJECT_ID = 'demo-cuebook';
+export const LOOPBACK_HOST = '127.0.0.1';
 
 /** Where a running dev stack listens. Child processes get it as JSON in `CUEBOOK_STACK`. */
 export interface StackAddresses {

@@ -17,9 +17,7 @@ import { startVoiceServer } from '../standIns/voices/voiceServer';
 import { bundleDevFunctions } from './bundleDevFunctions';
 import { startEmulators } from './emulators';
 import { SAMPLE_DIRECTORY } from './paths';
-import { PROJECT_ID, type StackAddresses } from './stackAddresses';
-
-const LOOPBACK_HOST = '127.0.0.1';
+import { LOOPBACK_HOST, PROJECT_ID, type StackAddresses } from './stackAddresses';
 
 export interface StackOptions {
   directory: string;

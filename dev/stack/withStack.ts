@@ -1,9 +1,12 @@
 import type { SettingValues } from '@cuebook/functions/settings';
+import getPort from 'get-port';
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { startEmulators } from './emulators';
+import { getEmulatorEnvironment } from './environment';
 import { DEV_STACK_DIRECTORY, OUTPUT_DIRECTORY } from './paths';
-import type { StackAddresses } from './stackAddresses';
+import { LOOPBACK_HOST, type StackAddresses } from './stackAddresses';
 import { startStack } from './startStack';
 
 const ADDRESSES_PATH = join(DEV_STACK_DIRECTORY, 'addresses.json');
@@ -21,18 +24,45 @@ export async function findRunningStack(): Promise<StackAddresses | null> {
   return response?.ok ? addresses : null;
 }
 
-/** Runs `task` against a new, empty stack. Its directory, with the logs, is kept when `task` throws. */
-export async function withTemporaryStack<Result>(
-  task: (addresses: StackAddresses) => Promise<Result>,
-  modelSettings: SettingValues = {},
+/** The directory, with the emulators' log, is kept when `task` throws. */
+async function withStackDirectory<Result>(
+  task: (directory: string) => Promise<Result>,
 ): Promise<Result> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   const directory = await mkdtemp(join(OUTPUT_DIRECTORY, 'temporary-'));
-  process.once('SIGINT', () => process.exit(130));
-  const stack = await startStack({ directory, modelSettings, onMail: () => undefined });
-  const result = await task(stack.addresses).finally(stack.stop);
+  // Exiting, unlike dying from the signal, runs the handler that stops the emulators.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1));
+  const result = await task(directory);
   await rm(directory, { recursive: true });
   return result;
+}
+
+/** Runs `task` with new Auth and Firestore emulators, whose addresses are in the environment. */
+export function withEmulators<Result>(task: () => Promise<Result>): Promise<Result> {
+  return withStackDirectory(async (directory) => {
+    const ports = { auth: await getPort(), firestore: await getPort() };
+    const stopEmulators = await startEmulators({ directory, host: LOOPBACK_HOST, ports });
+    Object.assign(
+      process.env,
+      getEmulatorEnvironment({
+        host: LOOPBACK_HOST,
+        authPort: ports.auth,
+        firestorePort: ports.firestore,
+      }),
+    );
+    return task().finally(stopEmulators);
+  });
+}
+
+/** Runs `task` against a new, empty stack. */
+export function withTemporaryStack<Result>(
+  task: (addresses: StackAddresses) => Promise<Result>,
+  modelSettings: SettingValues = {},
+): Promise<Result> {
+  return withStackDirectory(async (directory) => {
+    const stack = await startStack({ directory, modelSettings, onMail: () => undefined });
+    return task(stack.addresses).finally(stack.stop);
+  });
 }
 
 /** Runs `task` against the stack of `npm run dev`, or a temporary one when none is running. */

@@ -9,6 +9,7 @@ import type { SettingValues } from './settings';
 const secretSettings = defineJsonSecret<SettingValues>('CUEBOOK_SECRETS');
 const app = initializeApp();
 
+/** @public Firebase deploys each entry of this group as a function. */
 export const cuebook = createFunctions({
   app,
   secrets: [secretSettings],
