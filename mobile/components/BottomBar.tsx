@@ -34,8 +34,8 @@ export function BottomBar({ children, accessory }: BottomBarProps): ReactElement
     >
       <LinearGradient
         pointerEvents="none"
-        colors={[`${background}00`, `${background}E6`, background]}
-        locations={[0, 0.45, 1]}
+        colors={[`${background}00`, `${background}F2`, background]}
+        locations={[0, 0.4, 0.7]}
         style={{ position: 'absolute', left: 0, right: 0, bottom: 0, height: fadeHeight }}
       />
       {accessory}

@@ -128,4 +128,7 @@ export const SHADOWS = {
   control: { boxShadow: '0 2px 10px rgba(0, 0, 0, 0.07)' },
 };
 
+/** Below this width, in points, rows of controls switch to their compact form. */
+export const NARROW_SCREEN_WIDTH = 370;
+
 export const MOTION_MS = { crossfade: 160, sheet: 240 };

@@ -28,6 +28,7 @@ const STATUS_EXAMPLES: Partial<Source>[] = [
   {
     title: 'Cell respiration, part 2',
     kind: 'link',
+    video: { site: 'youtube', videoId: 'respiration', part: 1 },
     status: 'failed',
     errorCode: 'source_unavailable',
     stepsDone: [],
@@ -65,7 +66,7 @@ async function captureStatuses({
   for (const [index, fields] of STATUS_EXAMPLES.entries()) {
     const { address, source } = buildSource(account.userId, [], {
       ...fields,
-      createdAt: Date.now() - (index < 3 ? index : DAY_MS + index),
+      createdAt: Date.now() - index * 1000 - (index < 3 ? 0 : DAY_MS),
     });
     await client.firestore.doc(getSourcePath(address)).set(source);
   }

@@ -1,7 +1,7 @@
 import { PLAN_LIMITS } from '@cuebook/core/plans';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -13,6 +13,7 @@ import { useUser } from '../offline/queries';
 import { useIsOnline } from '../offline/useIsOnline';
 import { useStartRecording } from '../recorder/useStartRecording';
 
+const MIN_HEIGHT_FOR_ILLUSTRATION = 660;
 const WAVEFORM_HEIGHTS = [16, 34, 52, 28, 44, 22, 12];
 
 function LibraryIllustration(): ReactElement {
@@ -68,10 +69,11 @@ function LibraryIllustration(): ReactElement {
 export function EmptyLibrary(): ReactElement {
   const isOnline = useIsOnline();
   const startRecording = useStartRecording();
+  const hasRoomForIllustration = useWindowDimensions().height >= MIN_HEIGHT_FOR_ILLUSTRATION;
   const isFree = useUser().data?.plan === 'free';
   return (
     <EmptyState
-      illustration={<LibraryIllustration />}
+      illustration={hasRoomForIllustration && <LibraryIllustration />}
       title="Add your first video or recording"
       message="Get a summary, a transcript and a mind map, each line linked to its moment."
     >

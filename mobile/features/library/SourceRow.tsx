@@ -112,10 +112,15 @@ export const SourceRow = memo(function SourceRow({
             <Text variant="headline" numberOfLines={2}>
               {source.title}
             </Text>
-            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <View className="flex-row items-center justify-between gap-1.5">
               <View className="shrink flex-row items-center gap-1">
                 <Icon name={getTypeIcon(source)} size={14} color="textTertiary" />
-                <Text variant="footnote" color="textTertiary" numberOfLines={2} className="shrink">
+                <Text
+                  variant="footnote"
+                  color="textTertiary"
+                  numberOfLines={source.status === 'failed' ? 3 : 1}
+                  className="shrink"
+                >
                   {describeSource(source, dateText)}
                 </Text>
               </View>

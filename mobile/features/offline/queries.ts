@@ -27,7 +27,7 @@ export function watchQuery<Document>(
 }
 
 /** Every document of a collection: live, cached for offline use, with unsent edits applied. */
-export function useCollection<Document extends { id: string }>(
+function useCollection<Document extends { id: string }>(
   path: string,
   schema: z.ZodType<Document>,
 ): LiveData<Document[]> {

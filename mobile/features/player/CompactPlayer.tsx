@@ -4,12 +4,10 @@ import type { ReactElement } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { RoundButton } from '../../components/RoundButton';
 import { Text } from '../../components/Text';
-import { SHADOWS } from '../../theme/tokens';
+import { NARROW_SCREEN_WIDTH, SHADOWS } from '../../theme/tokens';
 import { ChapterTrack } from './ChapterScrubber';
 import { PlayButton, SkipButton, SpeedButton } from './PlayerButtons';
 import { usePlayback, usePlaybackState } from './usePlayback';
-
-const MIN_WIDTH_FOR_SPEED = 360;
 
 interface CompactPlayerProps {
   /** Shown when the source has no chapters. */
@@ -23,7 +21,7 @@ export function CompactPlayer({ title, sections, onExpand }: CompactPlayerProps)
   const positionMs = usePlaybackState((state) => state.positionMs);
   const durationMs = usePlaybackState((state) => state.durationMs);
   const isRepeating = usePlaybackState((state) => state.repeatRange !== null);
-  const hasRoomForSpeed = useWindowDimensions().width >= MIN_WIDTH_FOR_SPEED;
+  const hasRoomForSpeed = useWindowDimensions().width >= NARROW_SCREEN_WIDTH;
   return (
     <View
       className="flex-1 flex-row items-center rounded-full bg-raised pl-2 pr-1.5"

@@ -34,7 +34,7 @@ function PlaybackFailure({ source }: { source: Source }): ReactElement {
   return (
     <View className="items-center gap-3 bg-fill p-4">
       <Text variant="label" color="textSecondary" className="text-center">
-        {isOnline ? onlineMessage : "You're offline. Playback needs a connection."}
+        {isOnline ? onlineMessage : 'Playback needs a connection.'}
       </Text>
       {isOnline && (
         <View className="flex-row flex-wrap justify-center gap-2">

@@ -67,7 +67,7 @@ export function ProcessingSteps({ source }: { source: Source }): ReactElement {
           <Text variant="footnote" color="textTertiary">
             {source.status === 'uploading'
               ? 'The phone that added this is sending it.'
-              : 'You can leave. It carries on without you.'}
+              : 'This continues if you leave.'}
           </Text>
         </View>
       </View>

@@ -82,10 +82,7 @@ export function SourceDetail({ source, startMs, initialTab }: SourceDetailProps)
           subtitle={describeSource(source)}
           trailing={<SourceMenu source={source} />}
         />
-        <OfflineBanner
-          message="Chat, translation and new podcasts need a connection."
-          className="mx-4 mb-2"
-        />
+        <OfflineBanner message="Chat and Translate need a connection." className="mx-4 mb-2" />
         {hasPlayer && (
           <HeaderPlayer
             source={source}

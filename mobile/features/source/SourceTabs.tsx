@@ -1,8 +1,9 @@
 import type { ProcessingStep, Source } from '@cuebook/core/source';
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { playHaptic } from '../../theme/haptics';
+import { NARROW_SCREEN_WIDTH } from '../../theme/tokens';
 import { SOURCE_TABS, type SourceTab } from '../navigation/navigation';
 
 export const TAB_LABELS: Record<SourceTab, string> = {
@@ -28,13 +29,14 @@ interface SourceTabsProps {
 }
 
 export function SourceTabs({ activeTab, markedTabs, onSelect }: SourceTabsProps): ReactElement {
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   return (
     <View className="border-b border-border">
       <ScrollView
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="grow justify-between px-3"
+        contentContainerClassName={`grow justify-between ${isNarrow ? 'px-0.5' : 'px-3'}`}
       >
         {SOURCE_TABS.map((tab) => {
           const isActive = tab === activeTab;
@@ -51,7 +53,8 @@ export function SourceTabs({ activeTab, markedTabs, onSelect }: SourceTabsProps)
               className="min-h-[46px] justify-center px-1.5 active:opacity-60"
             >
               <Text
-                variant="label"
+                variant={isNarrow ? 'caption' : 'label'}
+                weight="semibold"
                 color={isActive ? 'text' : 'textTertiary'}
                 maxFontSizeMultiplier={1.5}
               >

@@ -56,7 +56,7 @@ export const TranscriptRow = memo(function TranscriptRow({
     <View
       className={clsx(
         'bg-surface px-1',
-        segment.index === 0 && 'rounded-t-card pt-1',
+        segment.index === 0 && 'pt-1',
         segment.index === segments.length - 1 && 'rounded-b-card pb-1',
       )}
     >

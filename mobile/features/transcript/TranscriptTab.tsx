@@ -112,29 +112,31 @@ export function TranscriptTab({
         onShowSpeakers={() => setAreSpeakersOpen(true)}
       />
       <TranslationStatus source={source} content={content} />
-      <FlashList
-        ref={list}
-        testID="transcript-list"
-        data={segments}
-        renderItem={renderSegment}
-        keyExtractor={(segment) => segment.id}
-        initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
-        onScroll={onScroll}
-        scrollEventThrottle={32}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom }}
-        ListFooterComponent={
-          source.stepsDone.includes('transcript') ? null : (
-            <Text variant="footnote" color="textTertiary" className="pt-4 text-center">
-              {source.status === 'failed'
-                ? 'This transcript is incomplete.'
-                : 'More appears as it is transcribed.'}
-            </Text>
-          )
-        }
-        {...manualScrollHandlers}
-      />
+      <View className="mx-4 flex-1 overflow-hidden rounded-t-card">
+        <FlashList
+          ref={list}
+          testID="transcript-list"
+          data={segments}
+          renderItem={renderSegment}
+          keyExtractor={(segment) => segment.id}
+          initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+          onScroll={onScroll}
+          scrollEventThrottle={32}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom }}
+          ListFooterComponent={
+            source.stepsDone.includes('transcript') ? null : (
+              <Text variant="footnote" color="textTertiary" className="pt-4 text-center">
+                {source.status === 'failed'
+                  ? 'This transcript is incomplete.'
+                  : 'More appears as it is transcribed.'}
+              </Text>
+            )
+          }
+          {...manualScrollHandlers}
+        />
+      </View>
       <SegmentMenu
         sheet={segmentSheet}
         source={source}
