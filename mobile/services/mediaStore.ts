@@ -3,12 +3,14 @@ import {
   deleteSourceEndpoint,
   getMediaUrlsEndpoint,
   listMissingPartsEndpoint,
+  MAX_MEDIA_URL_COUNT,
   reportRefusedUploadEndpoint,
   startUploadEndpoint,
 } from '@cuebook/core/api/sources';
 import { CuebookError } from '@cuebook/core/errors';
 import { UPLOAD_PART_SIZE_BYTES } from '@cuebook/core/limits';
 import { MINUTE_MS } from '@cuebook/core/time';
+import DataLoader from 'dataloader';
 import type { z } from 'zod';
 import type { ApiClient } from './apiClient';
 import type { FileStore } from './fileStore';
@@ -39,6 +41,7 @@ export interface MediaStore {
 /** Lets a part through at 14 KB/s. */
 const PART_TIMEOUT_MS = 10 * MINUTE_MS;
 const COMPLETION_TIMEOUT_MS = 2 * MINUTE_MS;
+const URL_BATCH_DELAY_MS = 10;
 const TRANSIENT_STATUSES = [408, 429, 500, 502, 503, 504];
 
 /** Uses `fetch`, which passes bytes to the native side; XMLHttpRequest would encode them as base64. */
@@ -65,6 +68,16 @@ async function putPart(url: string, body: Uint8Array, signal: AbortSignal): Prom
 }
 
 export function createMediaStore({ api, files }: { api: ApiClient; files: FileStore }): MediaStore {
+  // A screen of thumbnails asks for its URLs at once. They expire, so none is cached.
+  const urlLoader = new DataLoader<string, string>(
+    async (mediaKeys) => (await api.call(getMediaUrlsEndpoint, { mediaKeys: [...mediaKeys] })).urls,
+    {
+      cache: false,
+      maxBatchSize: MAX_MEDIA_URL_COUNT,
+      batchScheduleFn: (dispatch) => setTimeout(dispatch, URL_BATCH_DELAY_MS),
+    },
+  );
+
   /** Resolves to the first part that storage refused, or to null when none is missing. */
   async function sendMissingParts(
     mediaKey: string,
@@ -109,11 +122,7 @@ export function createMediaStore({ api, files }: { api: ApiClient; files: FileSt
       await api.call(completeUploadEndpoint, { mediaKey }, options);
     },
 
-    async getUrl(mediaKey) {
-      const [url] = (await api.call(getMediaUrlsEndpoint, { mediaKeys: [mediaKey] })).urls;
-      if (!url) throw new CuebookError('not_found', `No URL was signed for mediaKey ${mediaKey}`);
-      return url;
-    },
+    getUrl: (mediaKey) => urlLoader.load(mediaKey),
 
     async remove(mediaKey) {
       // A key starts with its source's path, `users/{userId}/sources/{sourceId}`.

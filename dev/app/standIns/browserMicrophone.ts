@@ -5,8 +5,6 @@ import {
   type MicrophoneSession,
 } from '@cuebook/mobile/services/microphone';
 
-const CHUNK_DURATION_MS = 1000;
-
 function measureLevelDb(analyser: AnalyserNode): number {
   const samples = new Float32Array(analyser.fftSize);
   analyser.getFloatTimeDomainData(samples);
@@ -21,18 +19,9 @@ async function openSession(files: FileStore): Promise<MicrophoneSession> {
   audioContext.createMediaStreamSource(stream).connect(analyser);
   const recorder = new MediaRecorder(stream);
   const path = `browserAudio/${crypto.randomUUID()}`;
-  const chunks: Blob[] = [];
-  let writing = Promise.resolve();
   let pausedDurationMs = 0;
   let resumedAt = 0;
 
-  // The file grows during the recording, so that a page reload behaves like a crash.
-  recorder.addEventListener('dataavailable', ({ data }) => {
-    chunks.push(data);
-    writing = writing.then(async () =>
-      files.write(path, new Uint8Array(await new Blob(chunks).arrayBuffer())),
-    );
-  });
   const getDurationMs = (): number =>
     pausedDurationMs + (recorder.state === 'recording' ? Date.now() - resumedAt : 0);
 
@@ -42,7 +31,7 @@ async function openSession(files: FileStore): Promise<MicrophoneSession> {
     record() {
       resumedAt = Date.now();
       if (recorder.state === 'paused') recorder.resume();
-      else recorder.start(CHUNK_DURATION_MS);
+      else recorder.start();
     },
     pause() {
       pausedDurationMs = getDurationMs();
@@ -55,13 +44,14 @@ async function openSession(files: FileStore): Promise<MicrophoneSession> {
     }),
     async stop() {
       if (recorder.state !== 'inactive') {
-        await new Promise((resolve) => {
-          recorder.addEventListener('stop', resolve);
+        const { data } = await new Promise<BlobEvent>((resolve) => {
+          recorder.addEventListener('dataavailable', resolve);
           recorder.stop();
         });
+        await files.write(path, new Uint8Array(await data.arrayBuffer()));
       }
       for (const track of stream.getTracks()) track.stop();
-      await Promise.all([writing, audioContext.close()]);
+      await audioContext.close();
     },
   };
 }

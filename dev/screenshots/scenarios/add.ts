@@ -42,6 +42,13 @@ async function captureLinks({ page, capture, captureNarrow, setOnline }: Preview
   await page.getByText("This site isn't supported yet.").waitFor();
   await capture('add-unsupported');
 
+  const blockedResponse = { status: 503, json: { errorCode: 'site_blocked', message: 'HTTP 429' } };
+  await page.route('**/links/preview', (route) => route.fulfill(blockedResponse));
+  await field.fill(SAMPLE_LINK);
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await capture('add-error');
+  await page.getByRole('button', { name: 'Clear link' }).click();
+
   await page.route('**/links/preview', () => undefined);
   await field.fill(SAMPLE_LINK);
   await page.getByRole('progressbar', { name: 'Loading' }).waitFor();

@@ -1,7 +1,9 @@
+import { formatTimestamp, SECOND_MS } from '@cuebook/core/time';
 import { readFile } from 'node:fs/promises';
 import type { Page } from 'playwright-core';
 import { generateSampleLibrary } from '../../samples/sampleLibrary';
 import { SAMPLE_DIRECTORY } from '../../stack/paths';
+import type { TestAccount } from '../../stack/stackClient';
 import type { Preview } from '../preview';
 import type { ScenarioContext } from '../scenario';
 
@@ -21,6 +23,11 @@ function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
 
+async function waitForElapsedSeconds(page: Page, seconds: number): Promise<void> {
+  const timerText = "document.querySelector('[role=timer]')?.textContent";
+  await page.waitForFunction(`${timerText} >= '${formatTimestamp(seconds * SECOND_MS)}'`);
+}
+
 async function markMoment(page: Page, note: string): Promise<void> {
   await pressButton(page, 'Mark moment');
   await pressButton(page, /Add a note/);
@@ -35,14 +42,12 @@ async function captureRecording({
   setOnline,
 }: Preview): Promise<void> {
   await pressButton(page, 'Record');
-  await page.getByText('00:03').waitFor();
+  await waitForElapsedSeconds(page, 3);
   await capture('recorder-empty');
   await markMoment(page, 'Why she switched apps');
+  await waitForElapsedSeconds(page, 8);
   await markMoment(page, 'Quote for the report');
-  await page
-    .getByText(/00:1[2-9]/)
-    .first()
-    .waitFor();
+  await waitForElapsedSeconds(page, 12);
   await pressButton(page, 'Mark moment');
   await capture('recorder-recording');
   await captureNarrow('recorder-recording');
@@ -61,11 +66,40 @@ async function captureRecording({
   await captureNarrow('recorder-save');
 }
 
+async function captureRefusedUpload({ page, capture, setOnline, goBack }: Preview): Promise<void> {
+  await page.route('**/*', (route) =>
+    route.request().method() === 'PUT' ? route.fulfill({ status: 403 }) : route.fallback(),
+  );
+  await setOnline(true);
+  await page.getByText('Failed', { exact: true }).click();
+  await page.getByText('On this phone').waitFor();
+  await capture('upload-error');
+  await goBack();
+}
+
+/** Sign-out leaves the same unsaved recording as a crash. */
+async function captureRecovery(
+  { page, capture, navigate }: Preview,
+  account: TestAccount,
+): Promise<void> {
+  await pressButton(page, 'Record');
+  await waitForElapsedSeconds(page, 3);
+  await page.evaluate('cuebookPreview.services.auth.signOut()');
+  await page.getByRole('button', { name: 'Email me a code' }).waitFor();
+  await page.evaluate(
+    `cuebookPreview.signIn(${JSON.stringify(account.customToken)}).then(() => null)`,
+  );
+  await page.getByText('We kept your recording').first().waitFor({ state: 'attached' });
+  await navigate('/record');
+  await capture('recorder-recovered');
+}
+
 export async function captureScreens({
   createAccount,
   openPreview,
 }: ScenarioContext): Promise<void> {
-  const preview = await openPreview(await createAccount());
+  const account = await createAccount();
+  const preview = await openPreview(account);
   const { page } = preview;
   await preview.navigate('/record');
   await preview.capture('recorder-ready');
@@ -81,11 +115,13 @@ export async function captureScreens({
   await pressButton(page, 'Save and create notes');
   await page.getByText("Uploads when you're online").waitFor();
   await preview.capture('upload-offline');
+  await captureRefusedUpload(preview);
+  await captureRecovery(preview, account);
 
   const spentPreview = await openPreview(await createAccount({ minutesUsedThisMonth: 120 }));
   await playSampleAsMicrophone(spentPreview.page);
   await pressButton(spentPreview.page, 'Record');
-  await spentPreview.page.getByText('00:04').waitFor();
+  await waitForElapsedSeconds(spentPreview.page, 4);
   await markMoment(spentPreview.page, 'On the exam');
   await pressButton(spentPreview.page, 'Stop');
   await spentPreview.page.getByText('It will stay on this phone').waitFor();

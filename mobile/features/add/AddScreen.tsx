@@ -88,8 +88,9 @@ export function AddScreen({ initialMode, collectionId, shareId }: AddScreenProps
     mode === 'link'
       ? linkForm.text.trim() !== '' && !linkForm.linkError
       : fileCount > 0 && !fileForm.isReading;
-  const isSubmittable =
-    isOnline && isComplete && !findOptionsProblem(options, capabilities, needsRecognition);
+  const optionsProblem = findOptionsProblem(options, capabilities, needsRecognition);
+  const isSubmittable = isOnline && isComplete && !optionsProblem;
+  const footerError = optionsProblem ?? form.submitError;
   const existingSourceId = mode === 'link' ? linkForm.preview.data?.existingSourceId : null;
 
   const footer = existingSourceId ? (
@@ -99,7 +100,7 @@ export function AddScreen({ initialMode, collectionId, shareId }: AddScreenProps
     />
   ) : (
     <>
-      {form.submitError && <InlineError message={form.submitError} />}
+      {footerError && <InlineError message={footerError} />}
       <Button
         label={
           mode === 'file' && fileForm.files.length > 1 && fileCount > 0
@@ -134,6 +135,7 @@ export function AddScreen({ initialMode, collectionId, shareId }: AddScreenProps
           options={options}
           onChange={setChosenOptions}
           needsRecognition={needsRecognition}
+          hidesProblem
         />
       )}
       <ConfirmSheet

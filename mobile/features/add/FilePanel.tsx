@@ -35,7 +35,7 @@ function SubtitleControl({ selectedFile, form }: FileRowProps): ReactElement {
       disabled={form.isSubmitting}
       hitSlop={8}
       onPress={() => (subtitles ? form.removeSubtitles : form.pickSubtitles)(selectedFile)}
-      className={`ml-14 min-h-7 flex-row items-center gap-1.5 self-start rounded-full px-2.5 active:opacity-70 bg-${color}Tint`}
+      className={`min-h-7 shrink flex-row items-center gap-1.5 rounded-full px-2.5 active:opacity-70 bg-${color}Tint`}
     >
       <Icon name="captions" size={15} color={color} />
       <Text variant="caption" weight="semibold" color={color} numberOfLines={1} className="shrink">
@@ -82,7 +82,11 @@ function FileRow({ selectedFile, form }: FileRowProps): ReactElement {
           onPress={() => form.removeFile(selectedFile)}
         />
       </View>
-      {!problem && <SubtitleControl selectedFile={selectedFile} form={form} />}
+      {!problem && (
+        <View className="flex-row pl-14 pr-1.5">
+          <SubtitleControl selectedFile={selectedFile} form={form} />
+        </View>
+      )}
       {error && <InlineError message={error} />}
     </View>
   );

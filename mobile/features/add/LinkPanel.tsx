@@ -4,7 +4,7 @@ import { formatTimestamp, SECOND_MS } from '@cuebook/core/time';
 import { getStringAsync } from 'expo-clipboard';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { GroupedList } from '../../components/GroupedList';
 import { Icon } from '../../components/Icon';
@@ -12,9 +12,11 @@ import { InlineError } from '../../components/InlineError';
 import { ListRow } from '../../components/ListRow';
 import { RoundButton } from '../../components/RoundButton';
 import { SkeletonList } from '../../components/Skeleton';
+import { StoredImage } from '../../components/StoredImage';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { showToast } from '../../components/Toast';
+import { useSources } from '../library/SourcesProvider';
 import { useIsOnline } from '../offline/useIsOnline';
 import { getRequiredMinutes } from '../uploads/upload';
 import { MinutesEstimate } from './MinutesEstimate';
@@ -22,6 +24,7 @@ import type { LinkForm, LinkPreview } from './useLinkForm';
 
 function LinkPreviewCard({ preview }: { preview: LinkPreview }): ReactElement {
   const { video, title, channel, thumbnailUrl, durationSec, existingSourceId } = preview;
+  const coverKey = useSources().data.find(({ id }) => id === existingSourceId)?.coverKey;
   const origin = [channel, SITE_NAMES[video.site], video.part > 1 && `Part ${video.part}`];
   return (
     <GroupedList separatorInset={0}>
@@ -32,7 +35,14 @@ function LinkPreviewCard({ preview }: { preview: LinkPreview }): ReactElement {
             <Image
               source={{ uri: thumbnailUrl }}
               contentFit="cover"
-              style={{ position: 'absolute', inset: 0 }}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+          {coverKey && (
+            <StoredImage
+              thumbnailKey={coverKey}
+              contentFit="cover"
+              style={StyleSheet.absoluteFill}
             />
           )}
         </View>

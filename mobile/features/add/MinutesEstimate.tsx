@@ -25,7 +25,7 @@ export function MinutesEstimate({
         {balance && (
           <Text variant="footnote" color={isOverLimit ? 'danger' : 'textTertiary'}>
             {isOverLimit
-              ? `Only ${balance.available} left this month`
+              ? `${balance.available > 0 ? `Only ${balance.available}` : 'None'} left this month`
               : `${minutesAfter.toLocaleString('en-US')} of ${balance.limit.toLocaleString('en-US')} left after this`}
           </Text>
         )}

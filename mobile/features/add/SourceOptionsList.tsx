@@ -18,6 +18,8 @@ interface SourceOptionsListProps {
   onChange(options: SourceOptions): void;
   /** False when captions may supply the transcript, which makes every spoken language selectable. */
   needsRecognition: boolean;
+  /** For a screen that shows the problem of the options itself. */
+  hidesProblem?: boolean;
 }
 
 const SPEAKER_OPTIONS: Option<number | null>[] = [
@@ -32,6 +34,7 @@ export function SourceOptionsList({
   options,
   onChange,
   needsRecognition,
+  hidesProblem = false,
 }: SourceOptionsListProps): ReactElement {
   const [openField, setOpenField] = useState<keyof SourceOptions | null>(null);
   const capabilities = useCapabilities();
@@ -71,7 +74,7 @@ export function SourceOptionsList({
           onPress={() => setOpenField('collectionId')}
         />
       </GroupedList>
-      {problem && <InlineError message={problem} />}
+      {problem && !hidesProblem && <InlineError message={problem} />}
       <LanguageSheet
         isOpen={openField === 'sourceLang'}
         onClose={closeSheet}

@@ -1,7 +1,7 @@
 import { MAX_NOTE_LENGTH } from '@cuebook/core/limits';
 import { formatSpokenTime, formatTimestamp } from '@cuebook/core/time';
 import { useState, type ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { GroupedList } from '../../components/GroupedList';
 import { Icon } from '../../components/Icon';
@@ -27,24 +27,25 @@ export function MarkList({ marks, onChange, onPlay }: MarkListProps): ReactEleme
       {marks.length > 0 && (
         <GroupedList separatorInset={88}>
           {marks.map((mark) => (
-            <Pressable
-              key={mark.id}
-              role="button"
-              aria-label={`Note at ${formatSpokenTime(mark.startMs)}: ${mark.note || 'Add a note'}`}
-              onPress={() => setEditor({ mark, isOpen: true })}
-              className="min-h-12 flex-row items-center gap-3 px-3.5 py-2 active:bg-fill"
-            >
+            <View key={mark.id} className="flex-row items-center pl-3.5">
               <TimestampChip timeMs={mark.startMs} onPress={onPlay} />
-              <Text
-                variant="callout"
-                color={mark.note ? 'text' : 'textTertiary'}
-                numberOfLines={2}
-                className="flex-1"
+              <Pressable
+                role="button"
+                aria-label={`Note at ${formatSpokenTime(mark.startMs)}: ${mark.note || 'Add a note'}`}
+                onPress={() => setEditor({ mark, isOpen: true })}
+                className="min-h-12 flex-1 flex-row items-center gap-3 py-2 pl-3 pr-3.5 active:opacity-60"
               >
-                {mark.note || 'Add a note'}
-              </Text>
-              <Icon name="edit" size={18} color="textTertiary" />
-            </Pressable>
+                <Text
+                  variant="callout"
+                  color={mark.note ? 'text' : 'textTertiary'}
+                  numberOfLines={2}
+                  className="flex-1"
+                >
+                  {mark.note || 'Add a note'}
+                </Text>
+                <Icon name="edit" size={18} color="textTertiary" />
+              </Pressable>
+            </View>
           ))}
         </GroupedList>
       )}

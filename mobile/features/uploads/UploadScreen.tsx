@@ -96,13 +96,6 @@ function UploadDetails({ upload }: { upload: Upload }): ReactElement {
             onChangeMarks={(marks) => editUpload({ marks })}
           />
         )}
-        {isEditable && (
-          <SourceOptionsList
-            options={upload.options}
-            onChange={(options) => editUpload({ options })}
-            needsRecognition={upload.subtitlePath === null}
-          />
-        )}
         <GroupedList>
           {isRecording && (
             <ListRow icon="share" label="Share audio" onPress={() => shareRecording(upload)} />
@@ -117,6 +110,13 @@ function UploadDetails({ upload }: { upload: Upload }): ReactElement {
             onPress={() => setOpenSheet('delete')}
           />
         </GroupedList>
+        {isEditable && (
+          <SourceOptionsList
+            options={upload.options}
+            onChange={(options) => editUpload({ options })}
+            needsRecognition={upload.subtitlePath === null}
+          />
+        )}
       </ScrollView>
       {needsMinutes(upload) && (
         <View className="gap-1 px-4 pt-2">
