@@ -39,7 +39,7 @@ ul { padding-inline-start: 1.3rem; }
 li { margin-top: 0.4rem; }
 li::marker { color: ${colors.accent}; }
 li li { margin-top: 0.2rem; }
-.outline > li { margin-top: 0.7rem; }
+.outline > li { margin: 0 0 0.7rem; }
 li[data-checked] { position: relative; list-style: none; }
 li[data-checked]::before {
   content: ""; position: absolute; inset-inline-start: -1.3rem; top: 0.36rem; width: 0.85rem; height: 0.85rem;
@@ -65,6 +65,7 @@ ${speakerRules}
   .row, .side-by-side { display: flex; gap: 1.3rem; }
   .row > div, .side-by-side > p { flex: 1; min-width: 0; }
   .side-by-side > .translation { margin-top: 0; }
+  .outline { columns: 2; column-gap: 2.6rem; }
   .scene { flex-direction: row-reverse; }
   .scene > :first-child { flex: 0 0 42%; }
 }

@@ -1,4 +1,3 @@
-import { stringify as stringifyYaml } from 'yaml';
 import type { ExportDocument, LinearBlock, ListItem, TextRun } from './documentModel';
 import { flattenBlocks } from './flattenBlocks';
 
@@ -72,17 +71,17 @@ function createTag(name: string): string {
 }
 
 function writeFrontMatter({ title, properties }: ExportDocument): string {
-  const fields = [...properties].map(([name, values]) => [
-    name,
-    name === 'speakers' ? values : values[0],
-  ]);
-  const tagNames = [
-    'cuebook',
-    ...(properties.get('type') ?? []),
-    ...(properties.get('collection') ?? []),
-  ];
-  const tags = [...new Set(tagNames.map(createTag))].filter(Boolean);
-  return `---\n${stringifyYaml({ title, ...Object.fromEntries(fields), tags }, { lineWidth: 0 })}---`;
+  const tagNames = ['cuebook', properties.get('type'), properties.get('collection')].flat();
+  const fields = {
+    title,
+    ...Object.fromEntries(
+      [...properties].map(([name, values]) => [name, name === 'speakers' ? values : values[0]]),
+    ),
+    tags: [...new Set(tagNames.map((name) => createTag(name ?? '')))].filter(Boolean),
+  };
+  // JSON is valid YAML, and its quoting keeps any title a string.
+  const lines = Object.entries(fields).map(([name, value]) => `${name}: ${JSON.stringify(value)}`);
+  return ['---', ...lines, '---'].join('\n');
 }
 
 export function writeMarkdown(document: ExportDocument): string {

@@ -33,7 +33,7 @@ async function openExportSheet(plan, editFixture) {
   return { phone, account, source: fixture.source };
 }
 
-async function pressButton(name) {
+async function pressEnabledButton(name) {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
@@ -45,7 +45,7 @@ function selectFormat(name) {
 async function shareFile(phone, buttonName) {
   const { shareFile: shareMock } = phone.services.sharing;
   shareMock.mockClear();
-  await pressButton(buttonName);
+  await pressEnabledButton(buttonName);
   await waitFor(() => expect(shareMock).toHaveBeenCalled());
   const [uri, mimeType] = shareMock.mock.calls[0];
   const bytes = new Uint8Array(readFileSync(fileURLToPath(uri)));
@@ -83,7 +83,7 @@ describe('files', () => {
     const { phone } = await openExportSheet('free');
     phone.services.printer.printPdf.mockRejectedValueOnce(new Error('Out of memory'));
 
-    await pressButton('Export PDF');
+    await pressEnabledButton('Export PDF');
 
     expect((await shareFile(phone, 'Retry')).mimeType).toBe('application/pdf');
   });
@@ -175,9 +175,9 @@ test('Obsidian opens the note that was saved into its vault', async () => {
   const { files } = phone.services.vaultPicker.vault;
   files.set('.obsidian', null);
 
-  await pressButton('Save to Obsidian');
-  await pressButton('Choose vault folder');
-  await pressButton('Open in Obsidian');
+  await pressEnabledButton('Save to Obsidian');
+  await pressEnabledButton('Choose vault folder');
+  await pressEnabledButton('Open in Obsidian');
 
   expect(strFromU8(files.get('Plants part 1 2.md'))).toContain(TEXTS[1]);
   expect(openURL).toHaveBeenLastCalledWith(
@@ -188,8 +188,8 @@ test('Obsidian opens the note that was saved into its vault', async () => {
 describe('Notion', () => {
   async function connectNotion() {
     const opened = await openExportSheet('pro');
-    await pressButton('Send to Notion');
-    await pressButton('Connect Notion');
+    await pressEnabledButton('Send to Notion');
+    await pressEnabledButton('Connect Notion');
     fireEvent.press(await screen.findByRole('radio', { name: /Course notes/ }));
     return opened;
   }
@@ -197,8 +197,8 @@ describe('Notion', () => {
   test('a Pro account connects, chooses a parent, sends and opens the page', async () => {
     await connectNotion();
 
-    await pressButton('Send to Notion');
-    await pressButton('Open in Notion');
+    await pressEnabledButton('Send to Notion');
+    await pressEnabledButton('Open in Notion');
 
     expect(await (await fetch(openURL.mock.lastCall[0])).text()).toContain(TEXTS[1]);
   });
@@ -208,8 +208,8 @@ describe('Notion', () => {
     const { openAuthSession } = phone.services.authBrowser;
     openAuthSession.mockImplementation((url) => answerConsentPage(url, 'cancel'));
 
-    await pressButton('Send to Notion');
-    await pressButton('Connect Notion');
+    await pressEnabledButton('Send to Notion');
+    await pressEnabledButton('Connect Notion');
     await waitFor(() => expect(openAuthSession).toHaveBeenCalled());
 
     expect(
@@ -224,7 +224,7 @@ describe('Notion', () => {
     const tokens = { accessToken: 'revoked', refreshToken: 'revoked' };
     await backend.updateDocument(`notionConnections/${account.userId}`, { tokens });
 
-    await pressButton('Send to Notion');
+    await pressEnabledButton('Send to Notion');
 
     expect(await screen.findByRole('button', { name: 'Reconnect' })).toBeEnabled();
   });
@@ -232,11 +232,11 @@ describe('Notion', () => {
   test('disconnecting returns to the introduction', async () => {
     const account = await createTestAccount({ plan: 'pro' });
     await launchApp({ account, url: '/notion' });
-    await pressButton('Connect Notion');
+    await pressEnabledButton('Connect Notion');
     fireEvent.press(await screen.findByRole('radio', { name: /Research/ }));
 
-    await pressButton('Disconnect Notion');
-    await pressButton('Disconnect');
+    await pressEnabledButton('Disconnect Notion');
+    await pressEnabledButton('Disconnect');
 
     expect(await screen.findByRole('button', { name: 'Connect Notion' })).toBeEnabled();
     expect(await backend.readDocument(`notionConnections/${account.userId}`)).toBeUndefined();

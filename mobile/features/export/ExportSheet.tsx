@@ -92,26 +92,18 @@ export function ExportSheet({ title, subtitle, subject }: ExportSheetProps): Rea
   const isRunning = progress !== null;
   const hasParts = included.parts.length > 0;
   const formatLabel = FORMAT_LABELS[format];
-  const footer = (
-    <>
-      {error && <InlineError message={getUserMessage(error)} onRetry={start} />}
-      {progress ? (
-        <ExportProgressCard progress={progress} onCancel={reset} />
-      ) : (
-        <Button
-          label={
-            availability === 'earlier' ? `Share last ${formatLabel} file` : `Export ${formatLabel}`
-          }
-          icon="share"
-          isDisabled={availability === 'render' ? !hasParts : availability === 'none'}
-          onPress={start}
-        />
-      )}
-    </>
-  );
+
+  function renderFooter(): ReactElement {
+    if (progress) return <ExportProgressCard progress={progress} onCancel={reset} />;
+    const canStart = availability === 'render' ? hasParts : availability === 'earlier';
+    if (error && canStart) return <InlineError message={getUserMessage(error)} onRetry={start} />;
+    const label =
+      availability === 'earlier' ? `Share last ${formatLabel} file` : `Export ${formatLabel}`;
+    return <Button label={label} icon="share" isDisabled={!canStart} onPress={start} />;
+  }
 
   return (
-    <SheetScreen title={title} subtitle={subtitle} onClose={goBack} footer={footer}>
+    <SheetScreen title={title} subtitle={subtitle} onClose={goBack} footer={renderFooter()}>
       <OfflineBanner message={getOfflineMessage(availability, formatLabel)} />
       <FormatPicker
         selectedFormat={format}

@@ -83,7 +83,7 @@ export function ObsidianSheet({
         <ListRow
           icon="document"
           label={subject.isCollection ? 'One folder, a note for each' : 'A note with its slides'}
-          description="With tags, properties and timestamps that link back."
+          description="With tags and timestamps that link back."
         />
         <ListRow
           icon="edit"

@@ -46,7 +46,7 @@ export function NotionIntro({
           <ListRow
             icon="document"
             label="A page for each recording"
-            description="Summary, slides and transcript, with linked timestamps."
+            description="With slides and linked timestamps."
           />
           <ListRow
             icon="sync"

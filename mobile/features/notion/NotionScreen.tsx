@@ -24,12 +24,12 @@ import { SendToNotion } from './SendToNotion';
 
 const INTRO = {
   title: 'Your notes, in Notion',
-  message: 'Connect once, then send any video or recording to your workspace with a tap.',
+  message: 'Connect once, then send your notes to your workspace with a tap.',
 };
 
 const RECONNECT_INTRO = {
   title: 'Reconnect to Notion',
-  message: 'Cuebook no longer has access to your workspace. Your pages there are untouched.',
+  message: 'Cuebook no longer has access to your workspace. Your pages are safe.',
   isBroken: true,
 };
 
@@ -96,7 +96,7 @@ function Connected({
     >
       <NotionIntro
         title="You're connected"
-        message="Open any video or recording, then choose Send to note tool from its menu."
+        message="Choose Send to note tool in the menu of any video or recording."
       >
         {rows}
       </NotionIntro>

@@ -62,7 +62,7 @@ export function SyncCard({
         <>
           <ProgressBar fraction={sync.progress} label="Sending to Notion" />
           <Text variant="footnote" color="textTertiary">
-            You can leave this screen. Sending carries on without you.
+            Sending continues if you leave this screen.
           </Text>
         </>
       )}
