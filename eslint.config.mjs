@@ -49,7 +49,12 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
-  { files: ['**/*.{js,cjs}'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  // Metro bundles images by `require`, and `jest.mock` factories cannot use imports.
+  { rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.png$'] }] } },
+  {
+    files: ['**/*.{js,cjs}', 'dev/tests/app/**'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   {
     files: ['mobile/**', 'dev/app/**'],
     plugins: { 'react-hooks': reactHooks },
