@@ -11,10 +11,9 @@ export function createInMemoryIndex(searchDocuments: SearchDocument[]): LibraryI
   for (const searchDocument of searchDocuments) {
     const { document, wordPositions } = locateWords(searchDocument);
     documents.set(document.sourceId, document);
-    for (const [shardIndex, posting] of encodePostings(wordPositions, document.languages)) {
-      shards.set(shardIndex, {
-        postings: { ...shards.get(shardIndex)?.postings, [document.sourceId]: posting },
-      });
+    for (const [shardIndex, posting] of Object.entries(encodePostings(document, wordPositions))) {
+      const postings = shards.get(Number(shardIndex))?.postings ?? [];
+      shards.set(Number(shardIndex), { postings: [...postings, posting] });
     }
   }
   return {

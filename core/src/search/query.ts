@@ -5,8 +5,11 @@ import { isUnspacedWord, tokenizeText, type Token } from './tokenizer';
 
 export interface QueryWord {
   word: string;
-  /** `stem` also accepts other forms of the word; `prefix` accepts those and any continuation. */
-  match: 'exact' | 'stem' | 'prefix';
+  /**
+   * `stem` also accepts other forms of the word; `prefix` accepts those and any continuation.
+   * `any` only keeps a position in a phrase.
+   */
+  match: 'exact' | 'stem' | 'prefix' | 'any';
 }
 
 /** Words that must be consecutive: one word, a quoted phrase, or a run of an unspaced script. */
@@ -131,7 +134,7 @@ function createWordMatcher(
 
   return (word) => {
     if (word === queryWord) return 1;
-    if (match === 'exact' || word[0] !== queryWord[0]) return 0;
+    if (match === 'exact' || match === 'any' || word[0] !== queryWord[0]) return 0;
     const strength = strengthByWord.get(word) ?? computeStrength(word);
     strengthByWord.set(word, strength);
     return strength;
@@ -154,4 +157,19 @@ export function createClauseMatchers(
     wordMatchers: clause.words.map((word) => createWordMatcher(word, languages)),
     wordOffset: clauses.slice(0, index).flatMap(({ words }) => words).length,
   }));
+}
+
+/** A stemmer can rewrite this many of a stem's last letters, as in `happy` to `happi`. */
+const UNSTABLE_SUFFIX_LENGTH = 2;
+
+/** Every word that matches one of `clauses` begins with one of these. Scanning for them is cheap. */
+export function getWordBeginnings(
+  clauses: Clause[],
+  languages: readonly SpokenLanguage[],
+): string[] {
+  const words = clauses.flatMap((clause) => clause.words).filter(({ match }) => match !== 'any');
+  return words.map(({ word }) => {
+    const stemLength = Math.min(...languages.map((language) => stemWord(word, language).length));
+    return word.slice(0, Math.max(2, stemLength - UNSTABLE_SUFFIX_LENGTH));
+  });
 }

@@ -1,44 +1,37 @@
 import type { EntryKind } from './document';
-import { getPositionKind, type WordPositions } from './positions';
-import type { ClauseMatcher } from './query';
-
-/** One source with the required clauses of the query, prepared for its languages. */
-export interface Candidate {
-  sourceId: string;
-  clauses: ClauseMatcher[];
-  wordPositions: WordPositions;
-}
+import {
+  computeInverseFrequency,
+  countSourcesByClause,
+  findNearestPosition,
+  findVariants,
+  type Candidate,
+  type Variant,
+} from './occurrences';
+import { getPositionKind } from './positions';
 
 /** A run of word positions, both ends inclusive, that holds clauses of the query. */
 export interface Match {
   start: number;
   end: number;
   score: number;
-  hasAllClauses: boolean;
 }
 
 export interface RankedSource {
   sourceId: string;
   score: number;
-  /** Best first, without overlaps. */
-  matches: Match[];
+  /** In position order, without overlaps. Found again on demand, since few sources are shown. */
+  getMatches(): Match[];
 }
 
-export interface Occurrence {
-  position: number;
-  strength: number;
-  clauseIndex: number;
-}
-
-/** Words further apart than about three spoken sentences do not make one match. */
-const MAX_MATCH_SPAN = 45;
+/** A word further than about two spoken sentences from the others is not part of a match. */
+const MAX_WORD_DISTANCE = 30;
 const ADJACENCY_BONUS = 0.8;
 const COMPACTNESS_BONUS = 0.4;
 const MATCH_COUNT_BONUS = 0.08;
 /** The share of its weight that a clause adds when only the source's title has it. */
-const TITLE_CONTEXT_WEIGHT = 0.7;
-/** The weighted share of the query that a match needs when no match has all of it. */
-const MIN_PARTIAL_COVERAGE = 0.45;
+const TITLE_CONTEXT_STRENGTH = 0.7;
+/** The weighted share of the query that a match can lack when no match has all of it. */
+const MAX_MISSING_WEIGHT = 0.55;
 const KIND_WEIGHTS: Record<EntryKind, number> = {
   title: 1.3,
   speaker: 1.2,
@@ -49,148 +42,127 @@ const KIND_WEIGHTS: Record<EntryKind, number> = {
   translation: 0.95,
 };
 
-function findClauseOccurrences(
-  wordPositions: WordPositions,
-  clause: ClauseMatcher,
-  clauseIndex: number,
-): Occurrence[] {
-  const [firstWordOccurrences = [], ...laterWordOccurrences] = clause.wordMatchers.map(
-    (matchWord) => {
-      const occurrences: Occurrence[] = [];
-      for (const [word, positions] of wordPositions) {
-        const strength = matchWord(word);
-        if (strength === 0) continue;
-        for (const position of positions) occurrences.push({ position, strength, clauseIndex });
-      }
-      return occurrences;
-    },
+/** One clause of the query in one source. */
+interface LocatedClause {
+  variants: Variant[];
+  /** The weights of a query add up to 1. */
+  weight: number;
+  wordOffset: number;
+  wordCount: number;
+  /** The title supplies it, so `photosynthesis pigments` finds the pigments in that lecture. */
+  isFromTitle: boolean;
+}
+
+function locateClauses(
+  { clauses }: Candidate,
+  variantsByClause: Variant[][],
+  weights: number[],
+): LocatedClause[] {
+  // The title has the highest positions.
+  const isInTitle = variantsByClause.map((variants) =>
+    variants.some(({ positions }) => getPositionKind(positions.at(-1) ?? 0) === 'title'),
   );
-  return laterWordOccurrences.reduce((phraseStarts, occurrences, index) => {
-    const positions = new Set(occurrences.map(({ position }) => position));
-    return phraseStarts.filter(({ position }) => positions.has(position + index + 1));
-  }, firstWordOccurrences);
+  // A title that has the whole query would otherwise make a match of every single word.
+  const isTitleContext = isInTitle.includes(false);
+  return clauses.map(({ wordOffset, words }, index) => ({
+    variants: variantsByClause[index] ?? [],
+    weight: weights[index] ?? 0,
+    wordOffset,
+    wordCount: words.length,
+    isFromTitle: isTitleContext && isInTitle[index] === true,
+  }));
 }
 
-/** Where each clause starts in the candidate, in position order. */
-export function findOccurrences({ clauses, wordPositions }: Candidate): Occurrence[] {
-  return clauses
-    .flatMap((clause, index) => findClauseOccurrences(wordPositions, clause, index))
-    .sort((first, second) => first.position - second.position);
-}
-
-/** The inverse document frequency of BM25. */
-export function computeInverseFrequency(matchCount: number, totalCount: number): number {
-  return Math.log(1 + (Math.max(0, totalCount - matchCount) + 0.5) / (matchCount + 0.5));
-}
-
-/** The number of sources that contain each clause. */
-export function countSourcesByClause(
-  occurrencesBySource: Occurrence[][],
-  clauseCount: number,
-): number[] {
-  const counts = new Array<number>(clauseCount).fill(0);
-  for (const occurrences of occurrencesBySource) {
-    for (const index of new Set(occurrences.map(({ clauseIndex }) => clauseIndex))) {
-      counts[index] = (counts[index] ?? 0) + 1;
+/** Takes for each clause the occurrence nearest to where the query, starting at `queryStart`, has it. */
+function matchAt(
+  clauses: LocatedClause[],
+  queryStart: number,
+  maxMissingWeight: number,
+): Match | null {
+  let start = Infinity;
+  let end = 0;
+  let coverage = 0;
+  let missingWeight = 0;
+  let alignedCount = 0;
+  let foundCount = 0;
+  for (const { variants, weight, wordOffset, wordCount, isFromTitle } of clauses) {
+    const expectedPosition = queryStart + wordOffset;
+    let position = Infinity;
+    let strength = 0;
+    for (const variant of variants) {
+      const nearest = findNearestPosition(variant.positions, expectedPosition);
+      if (Math.abs(nearest - expectedPosition) >= Math.abs(position - expectedPosition)) continue;
+      position = nearest;
+      strength = variant.strength;
+    }
+    if (Math.abs(position - expectedPosition) <= MAX_WORD_DISTANCE) {
+      start = Math.min(start, position);
+      end = Math.max(end, position + wordCount - 1);
+      coverage += weight * strength;
+      alignedCount += Number(position === expectedPosition);
+      foundCount += 1;
+    } else if (isFromTitle) {
+      coverage += weight * TITLE_CONTEXT_STRENGTH;
+    } else {
+      missingWeight += weight;
+      if (missingWeight > maxMissingWeight) return null;
     }
   }
-  return counts;
-}
-
-/** The first occurrence of each clause within `MAX_MATCH_SPAN` from `occurrences[startIndex]`. */
-function collectWindow(
-  occurrences: Occurrence[],
-  startIndex: number,
-  clauseCount: number,
-): Occurrence[] {
-  const window: Occurrence[] = [];
-  const maxPosition = (occurrences[startIndex]?.position ?? 0) + MAX_MATCH_SPAN;
-  for (let index = startIndex; window.length < clauseCount; index += 1) {
-    const occurrence = occurrences[index];
-    if (!occurrence || occurrence.position > maxPosition) break;
-    if (window.every(({ clauseIndex }) => clauseIndex !== occurrence.clauseIndex))
-      window.push(occurrence);
-  }
-  return window;
-}
-
-interface ScoringContext {
-  clauses: ClauseMatcher[];
-  /** By clause; they add up to 1. */
-  weights: number[];
-  /** The clauses that the title supplies, so `photosynthesis pigments` finds pigments in that lecture. */
-  titleClauseIndexes: number[];
-}
-
-/** Null when the window holds too little of the query. */
-function scoreWindow(
-  window: Occurrence[],
-  { clauses, weights, titleClauseIndexes }: ScoringContext,
-): Match | null {
-  const contextIndexes = titleClauseIndexes.filter((index) =>
-    window.every(({ clauseIndex }) => clauseIndex !== index),
-  );
-  const hasAllClauses = window.length + contextIndexes.length === clauses.length;
-  const coverage =
-    window.reduce(
-      (sum, { clauseIndex, strength }) => sum + (weights[clauseIndex] ?? 0) * strength,
-      0,
-    ) +
-    contextIndexes.reduce((sum, index) => sum + (weights[index] ?? 0) * TITLE_CONTEXT_WEIGHT, 0);
-  const first = window[0];
-  const last = window.at(-1);
-  if (!first || !last || (!hasAllClauses && coverage < MIN_PARTIAL_COVERAGE)) return null;
-
-  // Clauses that stand as they do in the query imply the same position for its first word.
-  const queryStarts = new Set(
-    window.map(({ position, clauseIndex }) => position - (clauses[clauseIndex]?.wordOffset ?? 0)),
-  );
-  const adjacency = (window.length - queryStarts.size) / Math.max(1, clauses.length - 1);
-  const compactness = window.length > 1 ? 1 - (last.position - first.position) / MAX_MATCH_SPAN : 0;
+  const adjacency = (alignedCount - 1) / Math.max(1, clauses.length - 1);
+  const compactness = foundCount > 1 ? Math.max(0, 1 - (end - start) / (2 * MAX_WORD_DISTANCE)) : 0;
   const proximity = 1 + ADJACENCY_BONUS * adjacency + COMPACTNESS_BONUS * compactness;
-  return {
-    start: first.position,
-    end: last.position + (clauses[last.clauseIndex]?.words.length ?? 1) - 1,
-    score: coverage * proximity * KIND_WEIGHTS[getPositionKind(first.position)],
-    hasAllClauses,
-  };
+  return { start, end, score: coverage * proximity * KIND_WEIGHTS[getPositionKind(start)] };
+}
+
+function removeOverlaps(matches: Match[]): Match[] {
+  const keptMatches: Match[] = [];
+  for (const match of matches.sort((first, second) => first.start - second.start)) {
+    const previous = keptMatches.at(-1);
+    if (!previous || match.start > previous.end) keptMatches.push(match);
+    else if (match.score > previous.score) keptMatches[keptMatches.length - 1] = match;
+  }
+  return keptMatches;
+}
+
+/** Every match has one of these clauses: the rarest ones, until more weight than can be missing. */
+function selectAnchors(clauses: LocatedClause[], maxMissingWeight: number): LocatedClause[] {
+  let anchorWeight = 0;
+  return clauses
+    .filter(({ isFromTitle }) => !isFromTitle)
+    .sort((first, second) => second.weight - first.weight)
+    .filter(({ weight }) => (anchorWeight += weight) - weight <= maxMissingWeight);
 }
 
 function findMatches(
-  clauses: ClauseMatcher[],
-  occurrences: Occurrence[],
-  weights: number[],
+  clauses: LocatedClause[],
   kind: EntryKind | null,
+  maxMissingWeight: number,
 ): Match[] {
-  const titleClauseIndexes = [
-    ...new Set(
-      occurrences
-        .filter(({ position }) => getPositionKind(position) === 'title')
-        .map(({ clauseIndex }) => clauseIndex),
-    ),
-  ];
-  // A title that has the whole query would otherwise make a match of every single word.
-  const isTitleMatch = titleClauseIndexes.length === clauses.length;
-  const context = { clauses, weights, titleClauseIndexes: isTitleMatch ? [] : titleClauseIndexes };
   const matches: Match[] = [];
-  occurrences.forEach(({ position }, index) => {
-    if (kind && getPositionKind(position) !== kind) return;
-    const match = scoreWindow(collectWindow(occurrences, index, clauses.length), context);
-    if (!match) return;
-    const previous = matches.at(-1);
-    if (!previous || match.start > previous.end) matches.push(match);
-    else if (compareMatches(match, previous) < 0) matches[matches.length - 1] = match;
-  });
-  return matches.sort(compareMatches);
+  for (const { variants, wordOffset } of selectAnchors(clauses, maxMissingWeight)) {
+    for (const { positions } of variants) {
+      for (const position of positions) {
+        if (kind && getPositionKind(position) !== kind) continue;
+        const match = matchAt(clauses, position - wordOffset, maxMissingWeight);
+        if (match) matches.push(match);
+      }
+    }
+  }
+  return removeOverlaps(matches);
 }
 
-function compareMatches(first: Match, second: Match): number {
-  return Number(second.hasAllClauses) - Number(first.hasAllClauses) || second.score - first.score;
+/** A word that no source has, such as a typing error, weighs as much as the rarest known word can. */
+function weighClauses(sources: Variant[][][], sourceCount: number): number[] {
+  const frequencies = countSourcesByClause(sources).map(
+    (count) => 1 + computeInverseFrequency(Math.max(1, count), sourceCount),
+  );
+  const frequencySum = frequencies.reduce((sum, frequency) => sum + frequency, 0);
+  return frequencies.map((frequency) => frequency / frequencySum);
 }
 
 /**
  * Ranks by the best match, then by the number of matches, so a source that repeats common words
- * does not outrank one that has the query. Partial matches are kept only when none is complete.
+ * does not outrank one that has the query. Partial matches are sought only when none is complete.
  * `kind` restricts the matches to one kind of entry.
  */
 export function rankSources(
@@ -198,30 +170,32 @@ export function rankSources(
   sourceCount: number,
   kind: EntryKind | null,
 ): { sources: RankedSource[]; isPartial: boolean } {
-  const occurrencesBySource = candidates.map(findOccurrences);
-  // A word that no source has, such as a typing error, weighs as much as the rarest known word can.
-  const frequencies = countSourcesByClause(
-    occurrencesBySource,
-    candidates[0]?.clauses.length ?? 0,
-  ).map((count) => 1 + computeInverseFrequency(Math.max(1, count), sourceCount));
-  const frequencySum = frequencies.reduce((sum, frequency) => sum + frequency, 0);
-  const weights = frequencies.map((frequency) => frequency / frequencySum);
+  const variantsBySource = candidates.map(findVariants);
+  const weights = weighClauses(variantsBySource, sourceCount);
 
-  const matchesBySource = candidates.map(({ clauses }, index) =>
-    findMatches(clauses, occurrencesBySource[index] ?? [], weights, kind),
-  );
-  const hasCompleteMatch = matchesBySource.some((matches) => matches[0]?.hasAllClauses);
-  const sources = candidates.flatMap(({ sourceId }, index) => {
-    const matches = matchesBySource[index]?.filter(
-      (match) => match.hasAllClauses === hasCompleteMatch,
+  function findSources(maxMissingWeight: number): RankedSource[] {
+    const sources: RankedSource[] = [];
+    candidates.forEach((candidate, index) => {
+      const getMatches = (): Match[] =>
+        findMatches(
+          locateClauses(candidate, variantsBySource[index] ?? [], weights),
+          kind,
+          maxMissingWeight,
+        );
+      const matches = getMatches();
+      if (matches.length === 0) return;
+      const bestScore = matches.reduce((best, { score }) => Math.max(best, score), 0);
+      const score = bestScore * (1 + MATCH_COUNT_BONUS * Math.log(matches.length));
+      sources.push({ sourceId: candidate.sourceId, score, getMatches });
+    });
+    // The ID breaks ties so that consecutive pages of one search agree.
+    return sources.sort(
+      (first, second) => second.score - first.score || (first.sourceId < second.sourceId ? -1 : 1),
     );
-    if (!matches?.[0]) return [];
-    const score = matches[0].score * (1 + MATCH_COUNT_BONUS * Math.log(matches.length));
-    return [{ sourceId, score, matches }];
-  });
-  // The ID breaks ties so that consecutive pages of one search agree.
-  sources.sort(
-    (first, second) => second.score - first.score || (first.sourceId < second.sourceId ? -1 : 1),
-  );
-  return { sources, isPartial: !hasCompleteMatch && sources.length > 0 };
+  }
+
+  const completeSources = findSources(0);
+  if (completeSources.length > 0) return { sources: completeSources, isPartial: false };
+  const partialSources = findSources(MAX_MISSING_WEIGHT);
+  return { sources: partialSources, isPartial: partialSources.length > 0 };
 }

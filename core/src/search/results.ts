@@ -64,14 +64,23 @@ function trimToMatch(text: string, match: TextRange): string {
   return snippet.replace(/\s+/g, ' ');
 }
 
+/** Slide text is a list of fragments, so the lines around a match would only confuse. */
+function selectMatchedLines(text: string, match: TextRange): string {
+  const tokens = tokenizeText(text);
+  const start = text.lastIndexOf('\n', tokens[match.start]?.start) + 1;
+  const end = text.indexOf('\n', tokens[match.end]?.end);
+  return text.slice(start, end === -1 ? undefined : end).replace(/\s*\n\s*/g, ' · ');
+}
+
+/** Null when the text lacks the match, which the index finds without a phrase's most frequent words. */
 function buildHit(
   document: LocatedDocument,
   match: Match,
   entryIndex: number,
   clauses: ClauseMatcher[],
-): SearchHit[] {
+): SearchHit | null {
   const entry = document.entries[entryIndex];
-  if (!entry) return [];
+  if (!entry) return null;
   const { text, ...entryFields } = entry;
   const needsContext = isSpeechKind(entry.kind) && text.length < MIN_SPEECH_LENGTH;
   const lastIndex = Math.max(
@@ -85,37 +94,33 @@ function buildHit(
     .map((part) => part.text)
     .join(getSentenceSeparator(language));
   const entryPosition = document.entryPositions[entryIndex] ?? 0;
-  const snippet = trimToMatch(fullText, {
-    start: match.start - entryPosition,
-    end: match.end - entryPosition,
-  });
-  return [
-    { ...entryFields, snippet: { text: snippet, ranges: findHighlights(snippet, clauses).ranges } },
-  ];
+  const tokenRange = { start: match.start - entryPosition, end: match.end - entryPosition };
+  const snippet = (entry.kind === 'slide' ? selectMatchedLines : trimToMatch)(fullText, tokenRange);
+  const { ranges } = findHighlights(snippet, clauses);
+  return ranges.length > 0 ? { ...entryFields, snippet: { text: snippet, ranges } } : null;
 }
 
-/** Turns the ranked `matches` of one source into what the Search tab shows. */
+/** Turns the `matches` of one source into what the Search tab shows. Null when none is in its text. */
 export function buildSearchResult(
   document: LocatedDocument,
   matches: Match[],
   query: Clause[],
-): SearchResult {
+): SearchResult | null {
   const clauses = createClauseMatchers(query, document.languages);
   // One hit per text and time, since extractive notes repeat sentences of the transcript.
   const matchByMoment = new Map<string, { match: Match; entryIndex: number }>();
-  for (const match of matches) {
+  for (const match of [...matches].sort((first, second) => second.score - first.score)) {
     const entryIndex = findEntryIndex(document, match.start);
     const entry = document.entries[entryIndex];
     if (!entry || entry.kind === 'title') continue;
     const key = `${entry.startMs} ${entry.text}`;
     if (!matchByMoment.has(key)) matchByMoment.set(key, { match, entryIndex });
   }
-  return {
-    sourceId: document.sourceId,
-    title: { text: document.title, ranges: findHighlights(document.title, clauses).ranges },
-    hits: [...matchByMoment.values()]
-      .slice(0, MAX_HITS_PER_SOURCE)
-      .flatMap(({ match, entryIndex }) => buildHit(document, match, entryIndex, clauses)),
-    hitCount: matchByMoment.size,
-  };
+  const hits = [...matchByMoment.values()]
+    .slice(0, MAX_HITS_PER_SOURCE)
+    .flatMap(({ match, entryIndex }) => buildHit(document, match, entryIndex, clauses) ?? []);
+  const title = { text: document.title, ranges: findHighlights(document.title, clauses).ranges };
+  if (hits.length === 0 && title.ranges.length === 0) return null;
+  const hitCount = hits.length + Math.max(0, matchByMoment.size - MAX_HITS_PER_SOURCE);
+  return { sourceId: document.sourceId, title, hits, hitCount };
 }

@@ -115,6 +115,12 @@ describe('createDocumentSearch', () => {
     expect(text.slice(ranges[0].start, ranges[0].end)).toBe('Rubisco');
   });
 
+  it('shows only the matching line of a slide', () => {
+    const entries = [{ kind: 'slide', text: 'Enzymes\nRubisco is slow\nHeat hurts', startMs: 0 }];
+    const { results } = searchDocuments('rubisco', [createDocument('a', [], { entries })]);
+    expect(results[0].hits[0].snippet.text).toBe('Rubisco is slow');
+  });
+
   it('stems each source in its own language', () => {
     const documents = [createDocument('de', ['Die Häuser sind alt.'], { languages: ['de'] })];
     expect(getSourceIds(searchDocuments('Haus ', documents))).toEqual(['de']);

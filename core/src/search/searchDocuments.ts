@@ -1,25 +1,13 @@
 import type { SpokenLanguage } from '../languages';
 import type { EntryKind, SearchDocument } from './document';
+import type { Candidate } from './occurrences';
 import { locateWords, type LocatedDocument } from './positions';
-import { createClauseMatchers, parseQuery, type Clause } from './query';
-import { rankSources, type Candidate } from './ranker';
+import { createClauseMatchers, getWordBeginnings, parseQuery } from './query';
+import { rankSources } from './ranker';
 import { buildSearchResult, type SearchPage } from './results';
-import { stemWord } from './stemming';
 import { foldText } from './tokenizer';
 
-/** A stemmer can rewrite this many of a stem's last letters, as in `happy` to `happi`. */
-const UNSTABLE_SUFFIX_LENGTH = 2;
 const MAX_RESULT_COUNT = 30;
-
-/** Substrings of which a text has one if it has a word of `clauses`. Tokenizing is far slower. */
-function getWordBeginnings(clauses: Clause[], languages: SpokenLanguage[]): string[] {
-  return clauses.flatMap(({ words }) =>
-    words.map(({ word }) => {
-      const stemLength = Math.min(...languages.map((language) => stemWord(word, language).length));
-      return word.slice(0, Math.max(2, stemLength - UNSTABLE_SUFFIX_LENGTH));
-    }),
-  );
-}
 
 export interface DocumentSearch {
   addDocument(document: SearchDocument): void;
@@ -56,9 +44,9 @@ export function createDocumentSearch(
     },
     getResults() {
       const { sources, isPartial } = rankSources(candidates, sourceCount, kind);
-      const results = sources.slice(0, MAX_RESULT_COUNT).flatMap(({ sourceId, matches }) => {
+      const results = sources.slice(0, MAX_RESULT_COUNT).flatMap(({ sourceId, getMatches }) => {
         const document = documents.get(sourceId);
-        return document ? [buildSearchResult(document, matches, clauses)] : [];
+        return (document && buildSearchResult(document, getMatches(), clauses)) ?? [];
       });
       return { results, isPartial, nextOffset: null };
     },

@@ -63,8 +63,10 @@ export function isUnspacedWord(word: string): boolean {
 }
 
 function createToken(text: string, start: number): Token {
-  // A ligature can decompose into several words.
-  const foldedText = foldText(text).replaceAll(' ', '');
+  // Folding can add separators: `½` becomes `1⁄2`, and one Arabic ligature becomes four words.
+  const foldedText = NON_ASCII_PATTERN.test(text)
+    ? (foldText(text).match(WORD_PATTERN) ?? []).join('')
+    : text.toLowerCase();
   const word = foldedText.replace(ARABIC_ARTICLE_PATTERN, '').slice(0, MAX_WORD_LENGTH);
   return { word, start, end: start + text.length };
 }

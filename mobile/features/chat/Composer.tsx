@@ -22,6 +22,7 @@ interface ComposerProps {
 
 /** The remaining questions are shown from this count down. */
 const LOW_REMAINING_COUNT = 5;
+const MAX_LINE_COUNT = 5;
 
 function RemainingQuestions(): ReactElement | null {
   const user = useUser().data;
@@ -72,6 +73,7 @@ export function Composer({
         <TextInput
           aria-label="Question"
           multiline
+          numberOfLines={draft === '' ? 1 : MAX_LINE_COUNT}
           value={draft}
           onChangeText={onChangeDraft}
           placeholder={placeholder}
@@ -80,7 +82,7 @@ export function Composer({
           submitBehavior="submit"
           onSubmitEditing={() => canSend && onSend()}
           maxFontSizeMultiplier={1.5}
-          className="max-h-32 min-w-0 flex-1 self-center px-0 py-2.5 font-regular text-[16px] text-text"
+          className="min-w-0 flex-1 self-center px-0 py-2.5 font-regular text-[16px] text-text"
         />
         <RoundButton
           icon="arrowUp"

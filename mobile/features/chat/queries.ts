@@ -21,7 +21,7 @@ import type { z } from 'zod';
 import { useAccount } from '../../providers/AccountProvider';
 import { watchQuery } from '../offline/queries';
 import type { LiveData } from '../offline/useLiveData';
-import { readCachedContent } from '../source/contentCache';
+import { loadContent } from '../source/contentCache';
 
 const MAX_THREAD_COUNT = 100;
 const SUGGESTED_SOURCE_COUNT = 3;
@@ -103,9 +103,9 @@ export function useSuggestedQuestions(sources: Source[], isSingleSource: boolean
     ],
     async queryFn() {
       const notedSources = await Promise.all(
-        newestSources.map(async ({ id, title }) => ({
-          title,
-          notes: (await readCachedContent(account, id))?.notes ?? null,
+        newestSources.map(async (source) => ({
+          title: source.title,
+          notes: (await loadContent(account, source)).notes,
         })),
       );
       const notes = notedSources[0]?.notes;

@@ -1,4 +1,4 @@
-import { computeInverseFrequency } from '@cuebook/core/search/ranker';
+import { computeInverseFrequency } from '@cuebook/core/search/occurrences';
 import { weighSentence } from './passage';
 import type { Question } from './question';
 import type { WindowCounts } from './relevance';

@@ -1,10 +1,10 @@
 import {
   computeInverseFrequency,
   countSourcesByClause,
-  findOccurrences,
+  findVariants,
   type Candidate,
-  type Occurrence,
-} from '@cuebook/core/search/ranker';
+  type Variant,
+} from '@cuebook/core/search/occurrences';
 import type { Question } from './question';
 import { saturateCount, sumValues } from './sourceAnalysis';
 import { MAX_PASSAGE_WORD_COUNT } from './tracks';
@@ -12,7 +12,12 @@ import { MAX_PASSAGE_WORD_COUNT } from './tracks';
 const SOURCE_COVERAGE_WEIGHT = 0.8;
 
 /** The weight of the terms that share the best passage-sized range, plus that of recurring terms. */
-function scoreSource(occurrences: Occurrence[], weights: number[]): number {
+function scoreSource(variantsByClause: Variant[][], weights: number[]): number {
+  const occurrences = variantsByClause
+    .flatMap((variants, clauseIndex) =>
+      variants.flatMap(({ positions }) => positions.map((position) => ({ position, clauseIndex }))),
+    )
+    .sort((first, second) => first.position - second.position);
   const lastPositions = weights.map(() => -Infinity);
   const counts = weights.map(() => 0);
   let bestRangeWeight = 0;
@@ -38,8 +43,8 @@ export function rankCandidates(
   candidates: Candidate[],
   sourceCount: number,
 ): string[] {
-  const occurrencesBySource = candidates.map(findOccurrences);
-  const sourceCounts = countSourcesByClause(occurrencesBySource, question.terms.length);
+  const variantsBySource = candidates.map(findVariants);
+  const sourceCounts = countSourcesByClause(variantsBySource);
   // The constant keeps the weight of a term that every source has, since passages still differ in it.
   const weights = question.terms.map(
     ({ weight }, index) =>
@@ -48,7 +53,7 @@ export function rankCandidates(
   return candidates
     .map(({ sourceId }, index) => ({
       sourceId,
-      score: scoreSource(occurrencesBySource[index] ?? [], weights),
+      score: scoreSource(variantsBySource[index] ?? [], weights),
     }))
     .sort((first, second) => second.score - first.score)
     .map(({ sourceId }) => sourceId);

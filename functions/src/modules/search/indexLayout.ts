@@ -1,12 +1,10 @@
-import { spokenLanguageSchema } from '@cuebook/core/languages';
+import { spokenLanguageSchema, type SpokenLanguage } from '@cuebook/core/languages';
 import { getUserPath, type SourceAddress } from '@cuebook/core/paths';
-import type { LocatedDocument } from '@cuebook/core/search/positions';
-import { gunzipSync, gzipSync } from 'node:zlib';
 import { z } from 'zod';
+import type { Postings } from './postings';
 
 /** Leaves room below Firestore's 1 MiB for sources that are indexed at the same time. */
 const PARTITION_CAPACITY_BYTES = 800_000;
-const TEXT_PART_SIZE_BYTES = 900_000;
 
 /** One per user. It is changed only by increments, so indexing never waits for a lock on it. */
 export const catalogSchema = z.object({
@@ -18,31 +16,30 @@ export const catalogSchema = z.object({
 export type Catalog = z.infer<typeof catalogSchema>;
 
 /** What the index holds of one source, for updating and removing it. */
-export const indexRecordSchema = z.object({
-  partition: z.number(),
-  /** The size of the source's largest posting string. */
-  sizeBytes: z.number(),
-  languages: z.array(spokenLanguageSchema),
-  hashByShard: z.record(z.string(), z.string()),
-  textPartCount: z.number(),
-});
-export type IndexRecord = z.infer<typeof indexRecordSchema>;
-
-export interface Shard {
-  /** The posting string of each source, by source ID. */
-  postings: Record<string, string>;
+export interface IndexRecord {
+  partition: number;
+  /** The size of the source's largest posting. */
+  sizeBytes: number;
+  languages: SpokenLanguage[];
+  /** Removing an element from a shard's array requires its exact value. */
+  postings: Postings;
+  textPartCount: number;
 }
 
-export interface TextPart {
-  data: Buffer;
-  partCount: number;
+export interface Shard {
+  /** One posting per source. Firestore returns an array about twice as fast as a map. */
+  postings: string[];
 }
 
 export function getCatalogPath(userId: string): string {
   return `${getUserPath(userId)}/searchCatalog/catalog`;
 }
 
-export function getShardPath(userId: string, partition: number, shardIndex: number): string {
+export function getShardPath(
+  userId: string,
+  partition: number,
+  shardIndex: number | string,
+): string {
   return `${getUserPath(userId)}/searchShards/${partition}-${shardIndex}`;
 }
 
@@ -50,15 +47,13 @@ export function getIndexRecordPath({ userId, sourceId }: SourceAddress): string 
   return `${getUserPath(userId)}/searchRecords/${sourceId}`;
 }
 
-export function getTextPartPath({ userId, sourceId }: SourceAddress, partIndex: number): string {
-  return `${getUserPath(userId)}/searchTexts/${sourceId}:${partIndex}`;
+export function getTextPath({ userId, sourceId }: SourceAddress): string {
+  return `${getUserPath(userId)}/searchTexts/${sourceId}`;
 }
 
-/** The bytes that a source can add to one shard: its ID and its largest posting string. */
-export function measurePostings(sourceId: string, postings: Map<number, string>): number {
-  const sizes = Array.from(postings.values(), (posting) => Buffer.byteLength(posting));
-  const terminatorCount = 2;
-  return sourceId.length + Math.max(0, ...sizes) + terminatorCount;
+/** The most bytes that a source adds to one shard. Firestore counts one more per string. */
+export function measurePostings(postings: Postings): number {
+  return 1 + Math.max(0, ...Object.values(postings).map((posting) => Buffer.byteLength(posting)));
 }
 
 /** The source's current partition while it has room, otherwise the first partition that has. */
@@ -75,19 +70,4 @@ export function selectPartition(
   let partition = 0;
   while (catalog.sizeBytesByPartition[partition] && !hasRoom(partition, sizeBytes)) partition += 1;
   return partition;
-}
-
-/** One part holds about 40 hours of English speech. */
-export function encodeTextParts(document: LocatedDocument): TextPart[] {
-  const data = gzipSync(JSON.stringify(document));
-  const partCount = Math.ceil(data.length / TEXT_PART_SIZE_BYTES);
-  return Array.from({ length: partCount }, (_, index) => ({
-    data: data.subarray(index * TEXT_PART_SIZE_BYTES, (index + 1) * TEXT_PART_SIZE_BYTES),
-    partCount,
-  }));
-}
-
-export function decodeTextParts(parts: TextPart[]): LocatedDocument {
-  const json = gunzipSync(Buffer.concat(parts.map((part) => part.data))).toString();
-  return JSON.parse(json) as LocatedDocument;
 }

@@ -1,16 +1,15 @@
 import type { SpokenLanguage } from '@cuebook/core/languages';
-import { getSourcePath, type SourceAddress } from '@cuebook/core/paths';
+import { getSourcePath } from '@cuebook/core/paths';
 import type { LocatedDocument } from '@cuebook/core/search/positions';
 import type { ServerContext } from '../../context';
+import { readValues } from './compressedParts';
 import {
   catalogSchema,
-  decodeTextParts,
   getCatalogPath,
   getShardPath,
-  getTextPartPath,
+  getTextPath,
   type Catalog,
   type Shard,
-  type TextPart,
 } from './indexLayout';
 
 /** One account's index. */
@@ -40,20 +39,6 @@ async function readAll<Data>(
   return snapshots.map((snapshot) => snapshot.data() as Data | undefined);
 }
 
-async function readDocument(
-  context: ServerContext,
-  address: SourceAddress,
-  firstPart: TextPart,
-): Promise<LocatedDocument> {
-  if (firstPart.partCount === 1) return decodeTextParts([firstPart]);
-  // The first part is read again so that all parts come from one snapshot.
-  const paths = Array.from({ length: firstPart.partCount }, (_, index) =>
-    getTextPartPath(address, index),
-  );
-  const parts = await readAll<TextPart>(context, paths);
-  return decodeTextParts(parts.filter((part) => part !== undefined));
-}
-
 export async function openLibraryIndex(
   context: ServerContext,
   userId: string,
@@ -77,21 +62,19 @@ export async function openLibraryIndex(
     },
 
     async readDocuments(sourceIds) {
+      if (sourceIds.length === 0) return [];
       const addresses = sourceIds.map((sourceId) => ({ userId, sourceId }));
       // A deleted source stays in the index until its purge runs, so the source itself is checked.
-      const [sources, firstParts] = await Promise.all([
+      const [sources, texts] = await Promise.all([
         readAll<{ status: string }>(context, addresses.map(getSourcePath)),
-        readAll<TextPart>(
-          context,
-          addresses.map((address) => getTextPartPath(address, 0)),
+        readValues<LocatedDocument>(
+          context.firestore,
+          context.firestore,
+          addresses.map(getTextPath),
         ),
       ]);
-      return Promise.all(
-        addresses.flatMap((address, index) => {
-          const firstPart = firstParts[index];
-          if (!firstPart || sources[index]?.status !== 'ready') return [];
-          return [readDocument(context, address, firstPart)];
-        }),
+      return texts.flatMap((text, index) =>
+        text && sources[index]?.status === 'ready' ? text.value : [],
       );
     },
   };

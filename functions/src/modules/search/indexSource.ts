@@ -3,17 +3,15 @@ import { getUserCollectionPath, type SourceAddress } from '@cuebook/core/paths';
 import { buildSearchDocument } from '@cuebook/core/search/document';
 import { locateWords } from '@cuebook/core/search/positions';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
-import { createHash } from 'node:crypto';
 import type { ServerContext } from '../../context';
 import { readSourceContent, runSourceTransaction } from '../content/sourceStore';
 import { getAccountTombstonePath } from '../content/tombstones';
+import { readValues, writeValue, type StoredValue } from './compressedParts';
 import {
-  encodeTextParts,
   getCatalogPath,
   getIndexRecordPath,
   getShardPath,
-  getTextPartPath,
-  indexRecordSchema,
+  getTextPath,
   measurePostings,
   selectPartition,
   type IndexRecord,
@@ -35,38 +33,33 @@ async function readBookmarks(context: ServerContext, address: SourceAddress): Pr
   return snapshot.docs.map((document) => bookmarkSchema.parse(document.data()));
 }
 
-async function readIndexRecord(writer: IndexWriter): Promise<IndexRecord | null> {
-  const reference = writer.context.firestore.doc(getIndexRecordPath(writer.address));
-  const snapshot = await writer.transaction.get(reference);
-  return snapshot.exists ? indexRecordSchema.parse(snapshot.data()) : null;
+async function readIndexRecord({
+  context,
+  transaction,
+  address,
+}: IndexWriter): Promise<StoredValue<IndexRecord> | null> {
+  const [record] = await readValues<IndexRecord>(context.firestore, transaction, [
+    getIndexRecordPath(address),
+  ]);
+  return record ?? null;
 }
 
-/** Shards are written without being read, so sources that are indexed together do not conflict. */
-function writePosting(
+/**
+ * Applies `change` to each posting of `record` that `other` does not have in the same shard.
+ * Shards are written without being read, so sources that are indexed together do not conflict.
+ */
+function writeDifferingPostings(
   { context, transaction, address }: IndexWriter,
-  partition: number,
-  shardIndex: number,
-  posting: string | FieldValue,
+  record: IndexRecord,
+  other: IndexRecord | null,
+  change: 'arrayUnion' | 'arrayRemove',
 ): void {
-  transaction.set(
-    context.firestore.doc(getShardPath(address.userId, partition, shardIndex)),
-    { postings: { [address.sourceId]: posting } },
-    { merge: true },
-  );
-}
-
-/** Deletes the postings and text parts of `previous` that `next` does not overwrite. */
-function deleteStaleData(
-  writer: IndexWriter,
-  previous: IndexRecord,
-  next: IndexRecord | null,
-): void {
-  for (const shardIndex of Object.keys(previous.hashByShard)) {
-    if (next?.partition === previous.partition && shardIndex in next.hashByShard) continue;
-    writePosting(writer, previous.partition, Number(shardIndex), FieldValue.delete());
-  }
-  for (let index = next?.textPartCount ?? 0; index < previous.textPartCount; index += 1) {
-    writer.transaction.delete(writer.context.firestore.doc(getTextPartPath(writer.address, index)));
+  for (const [shardIndex, posting] of Object.entries(record.postings)) {
+    if (other?.partition === record.partition && other.postings[shardIndex] === posting) continue;
+    const reference = context.firestore.doc(
+      getShardPath(address.userId, record.partition, shardIndex),
+    );
+    transaction.set(reference, { postings: FieldValue[change](posting) }, { merge: true });
   }
 }
 
@@ -84,8 +77,28 @@ function addToCatalog(writer: IndexWriter, record: IndexRecord, sign: 1 | -1): v
   );
 }
 
-function hashPosting(posting: string): string {
-  return createHash('sha256').update(posting).digest('base64').slice(0, 12);
+/** Null stands for a source that is not in the index. */
+function replaceRecord(
+  writer: IndexWriter,
+  previous: StoredValue<IndexRecord> | null,
+  next: IndexRecord | null,
+): void {
+  if (previous) {
+    writeDifferingPostings(writer, previous.value, next, 'arrayRemove');
+    addToCatalog(writer, previous.value, -1);
+  }
+  if (next) {
+    writeDifferingPostings(writer, next, previous?.value ?? null, 'arrayUnion');
+    addToCatalog(writer, next, 1);
+  }
+  const { context, transaction, address } = writer;
+  writeValue(
+    context.firestore,
+    transaction,
+    getIndexRecordPath(address),
+    next,
+    previous?.partCount ?? 0,
+  );
 }
 
 /**
@@ -105,33 +118,22 @@ export function indexSource(context: ServerContext, address: SourceAddress): Pro
     const { document, wordPositions } = locateWords(
       buildSearchDocument(source, content, bookmarks),
     );
-    const postings = encodePostings(wordPositions, document.languages);
-    const textParts = encodeTextParts(document);
-    const sizeBytes = measurePostings(source.id, postings);
-    const record: IndexRecord = {
-      partition: selectPartition(catalog, sizeBytes, previous),
+    const postings = encodePostings(document, wordPositions);
+    const sizeBytes = measurePostings(postings);
+    const previousPartCount = previous?.value.textPartCount ?? 0;
+    replaceRecord(writer, previous, {
+      partition: selectPartition(catalog, sizeBytes, previous?.value ?? null),
       sizeBytes,
       languages: document.languages,
-      hashByShard: Object.fromEntries(
-        Array.from(postings, ([shardIndex, posting]) => [shardIndex, hashPosting(posting)]),
+      postings,
+      textPartCount: writeValue(
+        context.firestore,
+        transaction,
+        getTextPath(address),
+        document,
+        previousPartCount,
       ),
-      textPartCount: textParts.length,
-    };
-
-    if (previous) {
-      deleteStaleData(writer, previous, record);
-      addToCatalog(writer, previous, -1);
-    }
-    const storedHashes = previous?.partition === record.partition ? previous.hashByShard : {};
-    for (const [shardIndex, posting] of postings) {
-      if (storedHashes[shardIndex] === record.hashByShard[shardIndex]) continue;
-      writePosting(writer, record.partition, shardIndex, posting);
-    }
-    textParts.forEach((part, index) => {
-      transaction.set(context.firestore.doc(getTextPartPath(address, index)), part);
     });
-    addToCatalog(writer, record, 1);
-    transaction.set(context.firestore.doc(getIndexRecordPath(address)), record);
   });
 }
 
@@ -147,8 +149,7 @@ export function removeSourceFromIndex(
     // Removing a posting would recreate a shard that the account's purge has deleted.
     const tombstone = await transaction.get(firestore.doc(getAccountTombstonePath(address.userId)));
     if (!record || tombstone.exists) return;
-    deleteStaleData(writer, record, null);
-    addToCatalog(writer, record, -1);
-    transaction.delete(firestore.doc(getIndexRecordPath(address)));
+    replaceRecord(writer, record, null);
+    writeValue(firestore, transaction, getTextPath(address), null, record.value.textPartCount);
   });
 }

@@ -6,7 +6,7 @@ import type { DocumentChange, DocumentTrigger } from '../../runtime/serverModule
 import { readSource } from '../content/sourceStore';
 import { indexSource } from './indexSource';
 
-// The phone writes titles, speaker names and bookmarks directly. Each trigger indexes what is
+// The phone writes titles and bookmarks directly. Each trigger indexes what is
 // stored now, so repeated and unordered deliveries give the same index.
 
 const addressSchema = z.object({ userId: z.string(), sourceId: idSchema });
@@ -39,16 +39,6 @@ export const sourceTrigger: DocumentTrigger = {
     if (!change.before || change.after?.status !== 'ready') return;
     // The status covers a client write between the pipeline's indexing and its last step.
     if (['title', 'targetLang', 'status'].some((field) => hasChanged(change, field))) {
-      await updateIndex(context, change, change.params.sourceId);
-    }
-  },
-};
-
-export const speakerTrigger: DocumentTrigger = {
-  name: 'indexRenamedSpeaker',
-  documentPattern: 'users/{userId}/sources/{sourceId}/speakers/{speakerId}',
-  async handle(context, change) {
-    if (change.before && change.after && hasChanged(change, 'displayName')) {
       await updateIndex(context, change, change.params.sourceId);
     }
   },

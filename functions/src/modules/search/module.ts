@@ -1,9 +1,9 @@
 import { searchEndpoint } from '@cuebook/core/api/search';
 import { defineRoute, type ServerModule } from '../../runtime/serverModule';
-import { bookmarkTrigger, sourceTrigger, speakerTrigger } from './indexTriggers';
+import { bookmarkTrigger, sourceTrigger } from './indexTriggers';
 import { searchLibrary } from './searchLibrary';
 
 export const searchModule: ServerModule = {
   routes: [defineRoute(searchEndpoint, searchLibrary)],
-  documentTriggers: [sourceTrigger, speakerTrigger, bookmarkTrigger],
+  documentTriggers: [sourceTrigger, bookmarkTrigger],
 };
