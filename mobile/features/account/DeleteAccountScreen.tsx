@@ -34,10 +34,11 @@ export function DeleteAccountScreen(): ReactElement {
           <Text role="heading" variant="title">
             Delete your account?
           </Text>
+          {user && <Text weight="semibold">{user.email}</Text>}
           <Text color="textSecondary">
-            {"You'll lose access to "}
-            <Text weight="semibold">{user?.email ?? 'this account'}</Text>
-            {" right away, and its data is erased within 30 days. This can't be undone."}
+            {
+              "You lose access right away, and your data is erased within 30 days. This can't be undone."
+            }
           </Text>
         </View>
         <OfflineBanner message="Connect to delete your account." />

@@ -89,8 +89,9 @@ export function useDeletedAccountSignOut(): void {
   const { error } = useUser();
   useEffect(() => {
     if (!error || !auth.currentUser) return;
-    reload(auth.currentUser).catch((cause: unknown) =>
-      console.warn('Auth user reload failed', cause),
-    );
+    reload(auth.currentUser).catch((cause: unknown) => {
+      const isSignedOut = auth.currentUser === null;
+      if (!isSignedOut) console.warn('Auth user reload failed', cause);
+    });
   }, [auth, error]);
 }

@@ -1,9 +1,10 @@
 import { getUserMessage } from '@cuebook/core/errors';
 import { getActivePlan } from '@cuebook/core/plans';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
 import { InlineError } from '../../components/InlineError';
-import { OfflineBanner } from '../../components/OfflineBanner';
 import { Text } from '../../components/Text';
 import { playHaptic } from '../../theme/haptics';
 import { LegalNotice } from '../account/LegalNotice';
@@ -21,6 +22,18 @@ const UNCHANGED_PLAN_MESSAGES: Partial<Record<string, string>> = {
   cancelled: "Purchase cancelled. You weren't charged.",
   nothingToRestore: 'We found no active subscription to restore.',
 };
+
+/** One line, since `OfflineBanner` would cover a plan card. */
+function OfflineNotice(): ReactElement {
+  return (
+    <View accessible role="alert" className="flex-row items-center justify-center gap-2">
+      <Icon name="offline" size={18} color="warning" />
+      <Text variant="label" color="warning" className="shrink">
+        {"You're offline. Connect to buy or restore Pro."}
+      </Text>
+    </View>
+  );
+}
 
 export function PaywallScreen({ cause }: { cause: PaywallCause }): ReactElement {
   const { data: user } = useUser();
@@ -61,9 +74,10 @@ export function PaywallScreen({ cause }: { cause: PaywallCause }): ReactElement 
           className="-mr-3"
         />
       }
+      comparison={<PlanComparison highlightedBenefit={benefit} />}
       footer={
         <>
-          <OfflineBanner message="Connect to buy or restore Pro." />
+          {!isOnline && <OfflineNotice />}
           {request.error && <InlineError message={getUserMessage(request.error)} />}
           {outcomeMessage ? (
             <Text
@@ -93,7 +107,6 @@ export function PaywallScreen({ cause }: { cause: PaywallCause }): ReactElement 
         </>
       }
     >
-      <PlanComparison highlightedBenefit={benefit} />
       <PlanChoice plans={plans} selectedPlan={selectedPlan} onSelect={setProductId} />
     </PaywallLayout>
   );

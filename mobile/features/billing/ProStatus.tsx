@@ -52,9 +52,9 @@ export function ProStatus({ user, cause, isNew }: ProStatusProps): ReactElement 
           ? describeMinuteShortage(user, cause.minutes, Date.now())
           : 'Everything in Cuebook is yours to use.'
       }
+      comparison={<PlanComparison highlightedBenefit={null} />}
       footer={<Button label={isNew ? 'Continue' : 'Done'} onPress={goBack} />}
     >
-      <PlanComparison highlightedBenefit={null} />
       {expiresAt ? (
         <GroupedList>
           <ManageSubscriptionRow description={`Paid until ${format(expiresAt, 'MMM d, yyyy')}`} />

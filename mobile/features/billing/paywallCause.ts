@@ -20,9 +20,9 @@ export type Benefit = 'minutes' | 'podcasts' | 'chatMessages' | 'exports' | 'not
 
 const FEATURE_NAMES = { word: 'Word export', html: 'HTML export', notion: 'Notion sync' };
 
-/** `Feb 1`, in the phone's time zone. */
+/** `Feb 1` with a no-break space, in the phone's time zone. */
 export function formatResetDate(nowMs: number): string {
-  return format(getMonthlyResetTime(nowMs), 'MMM d');
+  return format(getMonthlyResetTime(nowMs), 'MMM\u00a0d');
 }
 
 export function describeMinuteShortage(

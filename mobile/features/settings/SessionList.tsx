@@ -30,7 +30,7 @@ export function SessionList(): ReactElement {
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         title="Sign out?"
-        message="Your library stays in your account, and its offline copy is removed from this phone. Recordings and edits that aren't sent yet are kept, and go up when you sign in again."
+        message="Your library stays in your account. Recordings and edits that aren't sent yet wait on this phone until you sign in again."
         confirmLabel="Sign out of this phone"
         onConfirm={() => signOut.mutate()}
       />

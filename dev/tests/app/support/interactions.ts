@@ -1,6 +1,0 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
-/** Waits until the button exists and is enabled, then presses it. */
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
