@@ -20,6 +20,7 @@ export const ICON_SYMBOLS = {
   check: ['checkmark', 'check'],
   checkCircle: ['checkmark.circle', 'check_circle'],
   chevronDown: ['chevron.down', 'expand_more'],
+  chevronLeft: ['chevron.left', 'chevron_left'],
   chevronRight: ['chevron.right', 'chevron_right'],
   chevronUp: ['chevron.up', 'expand_less'],
   clear: ['xmark.circle', 'cancel'],
