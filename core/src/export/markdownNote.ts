@@ -1,4 +1,4 @@
-import { buf as computeCrc32 } from 'crc-32';
+import crc32 from 'crc-32';
 import { strFromU8, strToU8 } from 'fflate';
 import { formatTimestamp } from '../time';
 import type { ExportInput, FrameImages } from './exportInput';
@@ -30,7 +30,7 @@ const FRONT_MATTER_START = '---\n';
 const STAMP_PATTERN = /^cuebook: ([\w-]+)\/([0-9a-f]{8})\r?\n/m;
 
 function computeChecksum(bytes: Uint8Array): string {
-  return (computeCrc32(bytes) >>> 0).toString(16).padStart(8, '0');
+  return (crc32.buf(bytes) >>> 0).toString(16).padStart(8, '0');
 }
 
 /** Null for a file that Cuebook did not write. */

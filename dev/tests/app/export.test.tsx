@@ -66,7 +66,7 @@ describe('files', () => {
   test('a part that is switched off is left out', async () => {
     const { phone } = await openExportSheet('free');
 
-    fireEvent(screen.getByRole('switch', { name: 'Transcript' }), 'valueChange', false);
+    fireEvent(screen.getByLabelText('Transcript'), 'valueChange', false);
 
     expect((await shareFile(phone, 'Export PDF')).text).not.toContain(TEXTS[1]);
   });

@@ -20,7 +20,7 @@ export const BULLET_LIST = 'bullets';
 
 const FONTS = { ascii: 'Calibri', hAnsi: 'Calibri', cs: 'Arial' };
 
-export function createBorder(color: string, size: number, space: number): IBorderOptions {
+function createBorder(color: string, size: number, space: number): IBorderOptions {
   return { style: BorderStyle.SINGLE, color, size, space };
 }
 
