@@ -2,6 +2,7 @@ import type { SourceContent } from '@cuebook/core/content';
 import type { MindNode } from '@cuebook/core/notes';
 import type { Source } from '@cuebook/core/source';
 import { readSourceContent } from '@cuebook/functions/modules/content/sourceStore';
+import type { Page } from 'playwright-core';
 import { saveSource } from '../../tests/support/seedSource';
 import type { Preview } from '../preview';
 import type { ScenarioContext } from '../scenario';
@@ -9,21 +10,30 @@ import type { ScenarioContext } from '../scenario';
 const LONG_TITLE =
   'Why the Calvin cycle stops at night even though none of its own steps needs any light';
 
+/** Until every frame has an image, at full size where it is wider than a thumbnail. */
+async function waitForImages(page: Page): Promise<void> {
+  await page.waitForFunction(`[...document.querySelectorAll('[data-testid=frameImage]')].every(
+    (frame) => [...frame.querySelectorAll('img')].some((image) => image.naturalWidth >= 2 * frame.offsetWidth))`);
+}
+
 async function captureVisuals({ sampleAccount, openPreview }: ScenarioContext): Promise<void> {
   const { page, ...preview } = await openPreview(sampleAccount);
   await preview.navigate(`/source/${sampleAccount.lecture.id}?tab=visuals`);
   await page.getByRole('button', { name: /^Open diagram: Two linked/ }).click();
   await page.getByRole('button', { name: 'Next' }).click();
   await page.getByRole('button', { name: 'Next' }).click();
+  await waitForImages(page);
   await preview.capture('visuals-viewer');
   await preview.captureNarrow('visuals-viewer');
   await page.getByRole('tab', { name: 'Text on screen' }).click();
   await page.getByTestId('frameViewport').dblclick({ position: { x: 90, y: 180 }, delay: 50 });
   await preview.capture('visuals-viewer-zoomed');
   await page.getByRole('button', { name: 'Close' }).click();
+  await waitForImages(page);
   await preview.capture('visuals-full');
   await preview.captureNarrow('visuals-full');
   await page.getByRole('button', { name: /^Diagrams/ }).click();
+  await waitForImages(page);
   await preview.capture('visuals-filtered');
   await preview.setOnline(false);
   await preview.capture('visuals-offline');
@@ -40,6 +50,7 @@ async function captureMindMap({ sampleAccount, openPreview }: ScenarioContext): 
     .getByRole('button', { name: /^Play from 3 minutes 4/ })
     .first()
     .dispatchEvent('click');
+  await page.waitForFunction('document.querySelector("video")?.played.length > 0');
   await page.getByRole('button', { name: 'Pause' }).last().click();
   await preview.capture('mindMap-full');
   await preview.captureNarrow('mindMap-full');
@@ -92,6 +103,34 @@ async function captureBothTabs(preview: Preview, state: string): Promise<void> {
   await preview.capture(`mindMap-${state}`);
 }
 
+/** Repeats the lecture's branches until there are 300 nodes, then expands all and drags the map. */
+async function captureLargeMindMap(context: ScenarioContext): Promise<void> {
+  const { page, ...preview } = await openLectureCopy(context, {}, (content) =>
+    editMindNodes(content, ([root, ...nodes]) => {
+      const copies = Array.from({ length: Math.ceil(300 / nodes.length) }, (_, copy) =>
+        nodes.map((node) => ({
+          ...node,
+          id: `${node.id}-copy${copy}`,
+          parentId: node.parentId === root?.id ? root.id : `${node.parentId}-copy${copy}`,
+          order: node.order + copy * nodes.length,
+        })),
+      );
+      return root ? [root, ...copies.flat()] : [];
+    }),
+  );
+  await page.getByRole('tab', { name: 'Mind map' }).click();
+  await preview.capture('mindMap-large');
+  await page.getByRole('tab', { name: 'Outline' }).click();
+  await page.getByRole('button', { name: 'Expand all' }).click();
+  await page.getByRole('tab', { name: 'Map', exact: true }).click();
+  await page.getByRole('button', { name: 'Zoom out' }).click();
+  await page.mouse.move(10, 700);
+  await page.mouse.down();
+  await page.mouse.move(10, 300, { steps: 10 });
+  await page.mouse.up();
+  await preview.capture('mindMap-large-expanded');
+}
+
 async function captureEdgeCases(context: ScenarioContext): Promise<void> {
   const longTitles = await openLectureCopy(context, { title: LONG_TITLE }, (content) => ({
     ...editMindNodes(content, (nodes) => nodes.map((node) => ({ ...node, title: LONG_TITLE }))),
@@ -118,5 +157,6 @@ async function captureEdgeCases(context: ScenarioContext): Promise<void> {
 export async function captureScreens(context: ScenarioContext): Promise<void> {
   await captureVisuals(context);
   await captureMindMap(context);
+  await captureLargeMindMap(context);
   await captureEdgeCases(context);
 }

@@ -21,7 +21,7 @@ export function CollapseButton({
       aria-expanded={!isCollapsed}
       hitSlop={10}
       onPress={() => onToggle(node.id)}
-      className={`min-h-6 min-w-6 items-center justify-center rounded-full px-1 active:opacity-60 ${isCollapsed ? `bg-${node.color}` : 'bg-fill'}`}
+      className={`min-h-6 min-w-6 items-center justify-center rounded-full px-1 active:opacity-60 ${isCollapsed ? `bg-${node.color}` : 'bg-fill dark:bg-border'}`}
     >
       {isCollapsed ? (
         <Text variant="caption" weight="bold" color="onInverse" maxFontSizeMultiplier={1.2}>

@@ -1,6 +1,8 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import {
   useCallback,
   useEffectEvent,
+  useId,
   useImperativeHandle,
   useLayoutEffect,
   useMemo,
@@ -23,18 +25,36 @@ import type { MindMap } from './useMindMap';
 
 const MAX_SCALE = 2.5;
 const DOT_SPACING = 18;
+const TOP_FADE_HEIGHT = 14;
 /** Content may run under the fade above the bottom bar. */
 const BOTTOM_OVERLAP = 24;
 
 function DotGrid({ width, height }: Size): ReactElement {
   const { textTertiary } = useColors();
+  const patternId = useId();
   return (
     <Svg width={width} height={height}>
-      <Pattern id="dots" width={DOT_SPACING} height={DOT_SPACING} patternUnits="userSpaceOnUse">
+      <Pattern
+        id={patternId}
+        width={DOT_SPACING}
+        height={DOT_SPACING}
+        patternUnits="userSpaceOnUse"
+      >
         <Circle cx={DOT_SPACING / 2} cy={DOT_SPACING / 2} r={1} fill={textTertiary} opacity={0.3} />
       </Pattern>
-      <Rect width={width} height={height} fill="url(#dots)" />
+      <Rect width={width} height={height} fill={`url(#${patternId})`} />
     </Svg>
+  );
+}
+
+function TopFade(): ReactElement {
+  const { background } = useColors();
+  return (
+    <LinearGradient
+      pointerEvents="none"
+      colors={[background, `${background}00`]}
+      style={{ position: 'absolute', left: 0, right: 0, top: 0, height: TOP_FADE_HEIGHT }}
+    />
   );
 }
 
@@ -116,6 +136,7 @@ export function MindMapCanvas({
             />
           ))}
         </Animated.View>
+        <TopFade />
       </View>
     </GestureDetector>
   );

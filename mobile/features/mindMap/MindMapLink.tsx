@@ -11,19 +11,21 @@ const MAX_BEND_HEIGHT = 140;
 
 /** A Bézier curve from a parent to a child. A section's link leaves the root vertically. */
 export const MindMapLink = memo(function MindMapLink({ link }: { link: Link }): ReactElement {
-  const { node, from, to } = link;
+  const { node, to } = link;
   const color = useColors()[node.color];
   const isTrunk = node.depth === 1;
   const strokeWidth = isTrunk ? TRUNK_WIDTH : TWIG_WIDTH;
+  // Views snap to whole pixels, so the stroke's edge, not its center, must lie on the lane.
+  const from = { ...link.from, x: link.from.x + (isTrunk ? strokeWidth / 2 : 0) };
   const bendHeight = Math.min(isTrunk ? MAX_BEND_HEIGHT : Infinity, Math.abs(from.y - to.y));
   const bendY = to.y + Math.sign(from.y - to.y) * bendHeight;
   const middleX = (from.x + to.x) / 2;
   const controlPoints = isTrunk
     ? `${from.x} ${(bendY + 3 * to.y) / 4} ${from.x} ${to.y}`
     : `${middleX} ${bendY} ${middleX} ${to.y}`;
-  const left = from.x - strokeWidth;
+  const left = link.from.x - strokeWidth;
   const top = Math.min(bendY, to.y) - strokeWidth;
-  const width = to.x - from.x + 2 * strokeWidth;
+  const width = to.x + strokeWidth - left;
   const height = bendHeight + 2 * strokeWidth;
   return (
     <>

@@ -1,5 +1,5 @@
 import { useMemo, useRef, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useBottomBarInset } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -15,6 +15,7 @@ import { buildMindTree, getCollapsibleIds, type TreeNode } from './mindTree';
 import { useMindMap } from './useMindMap';
 
 const ZOOM_FACTOR = 1.4;
+const MIN_WIDTH_FOR_ICONS = 370;
 const MODE_OPTIONS = [
   { value: 'map', label: 'Map', icon: 'mindMap' },
   { value: 'outline', label: 'Outline', icon: 'outline' },
@@ -26,11 +27,16 @@ function MindMapView({ root, onScroll, showInTranscript }: MindMapViewProps): Re
   const mode = useMindMapStore((state) => state.mode);
   const mindMap = useMindMap(root);
   const panZoom = useRef<PanZoom>(null);
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const modeOptions = MODE_OPTIONS.map(({ icon, ...option }) =>
+    hasRoomForIcons ? { ...option, icon } : option,
+  );
   return (
     <View className="flex-1">
       <View className="flex-row items-center justify-between gap-2 px-4 py-2.5">
         <SegmentedControl
-          options={MODE_OPTIONS}
+          options={modeOptions}
           value={mode}
           onChange={setMindMapMode}
           className="w-[196px] shrink"

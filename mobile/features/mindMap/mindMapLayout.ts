@@ -6,16 +6,18 @@ import { estimateLineCount } from './textMeasure';
 
 // In points at the default text size. Three columns then fill a 390-point screen.
 const MARGIN = 16;
-const ROOT_WIDTH = 156;
-const SECTION_LEFT = 52;
+const ROOT_WIDTH = 176;
+const SECTION_LEFT = 60;
 const SECTION_WIDTH = 132;
-const POINT_WIDTH = 166;
-const COLUMN_GAP = 24;
+const POINT_WIDTH = 154;
+const COLUMN_GAP = 28;
 const SIBLING_GAP = 8;
 const BRANCH_GAP = 18;
 /** Branches leave the root side by side within this range. */
-const LANE_LEFT = 28;
-const LANE_RANGE = 12;
+const LANE_LEFT = 30;
+const LANE_RANGE = 15;
+/** More branches share one lane, which takes the color of the next branch to leave it. */
+const MAX_SEPARATE_LANE_SECTIONS = 8;
 const TIMESTAMP_ROW_HEIGHT = 29;
 const MAX_LINE_COUNT = 5;
 
@@ -43,6 +45,7 @@ export interface MindMapLayout {
   size: Size;
   /** In reading order, the root first. */
   boxes: NodeBox[];
+  /** In drawing order. */
   links: Link[];
 }
 
@@ -101,14 +104,23 @@ function createLinks(rootBox: NodeBox, boxes: NodeBox[]): Link[] {
   const boxesById = new Map(boxes.map((box) => [box.node.id, box]));
   const sections = rootBox.node.children;
   const middleIndex = (sections.length - 1) / 2;
-  return boxes.map((box) => {
+  const laneRange = sections.length > MAX_SEPARATE_LANE_SECTIONS ? 0 : LANE_RANGE;
+  const getRootDistance = (box: NodeBox): number => Math.abs(box.top - rootBox.top);
+  const farthestFirst = [...boxes].sort(
+    (first, second) => getRootDistance(second) - getRootDistance(first),
+  );
+  return farthestFirst.map((box) => {
     const { node } = box;
     const to = { x: box.left, y: getMiddleY(box) };
     const parent = boxesById.get(node.parentId ?? '');
     if (parent) return { node, from: { x: parent.left + parent.width, y: getMiddleY(parent) }, to };
     // The farther a section is from the root, the further left its lane, so that no two cross.
     const closeness = 1 - Math.abs(sections.indexOf(node) - middleIndex) / Math.max(1, middleIndex);
-    return { node, from: { x: LANE_LEFT + closeness * LANE_RANGE, y: getMiddleY(rootBox) }, to };
+    return {
+      node,
+      from: { x: Math.round(LANE_LEFT + closeness * laneRange), y: getMiddleY(rootBox) },
+      to,
+    };
   });
 }
 

@@ -21,6 +21,7 @@ export function FrameImage({
 }: FrameImageProps): ReactElement {
   return (
     <View
+      testID="frameImage"
       className={`items-center justify-center overflow-hidden bg-fill ${className}`}
       style={style}
     >

@@ -67,13 +67,18 @@ export function FrameViewer({
           </View>
           <MeasuredView testID="frameViewport">
             {(size) => (
-              <ZoomableFrame key={item.frame.id} item={item} viewportSize={size} onSwipe={moveBy} />
+              <ZoomableFrame
+                key={`${item.frame.id} ${size.width} ${size.height}`}
+                item={item}
+                viewportSize={size}
+                onSwipe={moveBy}
+              />
             )}
           </MeasuredView>
           <FrameDetails item={item} />
           <View className="flex-row items-center gap-3 px-4">
             <RoundButton
-              icon="back"
+              icon="chevronLeft"
               label="Previous"
               isDisabled={index === 0}
               onPress={() => moveBy(-1)}

@@ -30,6 +30,11 @@ function hasAlphanumeric(word: Word): boolean {
   return /[\p{L}\p{N}]/u.test(word.text);
 }
 
+/** Bullets and pieces of drawings beside a line are read as symbols or as a doubtful letter or two. */
+function isText(word: Word): boolean {
+  return hasAlphanumeric(word) && (word.text.length > 2 || word.confidence >= MIN_WORD_CONFIDENCE);
+}
+
 /** Cyrillic and Greek yield short Latin words with high confidence, but rarely long ones. */
 function isCertainWord(word: Word): boolean {
   return word.confidence >= MIN_CERTAIN_WORD_CONFIDENCE && /\p{L}{5}/u.test(word.text);
@@ -59,8 +64,7 @@ function splitAtWideSpaces(line: Line): Word[][] {
 function createTextLine(words: Word[], fontSize: number): TextLine {
   const left = Math.min(...words.map(({ bbox }) => bbox.x0));
   const top = Math.min(...words.map(({ bbox }) => bbox.y0));
-  // Leading symbols are bullets.
-  const textWords = words.slice(words.findIndex(hasAlphanumeric));
+  const textWords = words.slice(words.findIndex(isText), words.findLastIndex(isText) + 1);
   return {
     text: textWords.map((word) => word.text).join(' '),
     fontSize,
@@ -78,7 +82,7 @@ function selectReadableLines(lines: Line[]): TextLine[] {
     countCharacters(confidentWords) >= countCharacters(words) * MIN_CONFIDENT_SHARE;
   return lines.flatMap((line) =>
     splitAtWideSpaces(line)
-      .filter((phrase) => phrase.some(hasAlphanumeric))
+      .filter((phrase) => phrase.some(isText))
       .filter((phrase) => getMeanConfidence(phrase) >= MIN_LINE_CONFIDENCE)
       .filter((phrase) => isPageReadable || phrase.some(isCertainWord))
       .map((phrase) => createTextLine(phrase, line.rowAttributes.rowHeight)),
