@@ -1,10 +1,13 @@
 import type { ChatScope } from '@cuebook/core/chat';
 import type { Source } from '@cuebook/core/source';
 import { formatCount } from '@cuebook/core/time';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { SourceCover } from '../../components/SourceCover';
+import { useIsOnline } from '../offline/useIsOnline';
 import { useSuggestedQuestions } from './queries';
 import { SuggestionChip } from './SuggestionChip';
 
@@ -61,6 +64,7 @@ function describeScope({ scope, sources, collectionName }: ChatStartProps): stri
 /** A thread without messages. */
 export function ChatStart(props: ChatStartProps): ReactElement {
   const { scope, sources, canAsk, onAsk } = props;
+  const isOnline = useIsOnline();
   const questions = useSuggestedQuestions(sources, scope === 'source');
   return (
     <ScrollView
@@ -74,7 +78,16 @@ export function ChatStart(props: ChatStartProps): ReactElement {
             icon="sparkles"
             title="Nothing to ask about yet"
             message={NO_SOURCE_MESSAGES[scope]}
-          />
+          >
+            {scope === 'library' && (
+              <Button
+                label="Add a source"
+                icon="add"
+                isDisabled={!isOnline}
+                onPress={() => router.push('/add')}
+              />
+            )}
+          </EmptyState>
         ) : (
           <EmptyState
             illustration={<CoverStack sources={sources} />}

@@ -1,6 +1,7 @@
 import { MAX_QUESTION_LENGTH } from '@cuebook/core/chat';
 import { getUsage } from '@cuebook/core/plans';
 import { formatCount } from '@cuebook/core/time';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -22,7 +23,7 @@ interface ComposerProps {
 
 /** The remaining questions are shown from this count down. */
 const LOW_REMAINING_COUNT = 5;
-const MAX_LINE_COUNT = 5;
+const FADE_STYLE = { position: 'absolute', left: 0, right: 0, top: -10, height: 10 } as const;
 
 function RemainingQuestions(): ReactElement | null {
   const user = useUser().data;
@@ -59,6 +60,11 @@ export function Composer({
   const limitText = formatCount(MAX_QUESTION_LENGTH, 'character');
   return (
     <View className="px-4">
+      <LinearGradient
+        pointerEvents="none"
+        colors={[`${colors.background}00`, colors.background]}
+        style={FADE_STYLE}
+      />
       <RemainingQuestions />
       {excessLength > 0 && (
         <InlineError
@@ -73,7 +79,7 @@ export function Composer({
         <TextInput
           aria-label="Question"
           multiline
-          numberOfLines={draft === '' ? 1 : MAX_LINE_COUNT}
+          numberOfLines={draft === '' ? 1 : undefined}
           value={draft}
           onChangeText={onChangeDraft}
           placeholder={placeholder}
@@ -82,7 +88,7 @@ export function Composer({
           submitBehavior="submit"
           onSubmitEditing={() => canSend && onSend()}
           maxFontSizeMultiplier={1.5}
-          className="min-w-0 flex-1 self-center px-0 py-2.5 font-regular text-[16px] text-text"
+          className="max-h-32 min-w-0 flex-1 self-center px-0 py-2.5 font-regular text-[16px] text-text"
         />
         <RoundButton
           icon="arrowUp"

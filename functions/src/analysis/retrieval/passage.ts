@@ -9,6 +9,8 @@ export interface PassageSentence {
   label?: string;
   /** True when it states what a term of the question is: "Rubisco is the enzyme that…". */
   isDefinition?: boolean;
+  /** True when a term is among its first words, where it is usually the grammatical subject. */
+  startsWithTerm?: boolean;
   /** The share of the question's word pairs, stop words included, that the text has verbatim. */
   phraseShare?: number;
   /** The index of the question's term for each word of the text that matches one. */

@@ -9,6 +9,10 @@ const MAX_QUOTE_WORD_COUNT = 80;
 const MIN_TURN_WORD_COUNT = 11;
 const QUESTION_END_PATTERN = /[?？؟]$/;
 const DEFINITION_FACTOR = 1.3;
+const SUBJECT_FACTOR = 1.15;
+/** Such a sentence makes no sense without the one before it. */
+const DEPENDENT_OPENING_PATTERN =
+  /^(?:this is why|that(?: is|'s) why|that means|it|they|he|she)\b/i;
 const PHRASE_BONUS = 0.5;
 const OTHER_SPEAKER_FACTOR = 0.4;
 /** Of equally good runs of sentences, the shorter one wins. */
@@ -30,6 +34,7 @@ function scoreRun(run: PassageSentence[], { termWeights, namedSpeakers }: Passag
   return (
     (termWeight * (1 - WORD_PENALTY * wordCount) + lengthScore) *
     (run[0]?.isDefinition ? DEFINITION_FACTOR : 1) *
+    (run[0]?.startsWithTerm ? SUBJECT_FACTOR : 1) *
     (1 + PHRASE_BONUS * (run[0]?.phraseShare ?? 0)) *
     (isOtherSpeaker ? OTHER_SPEAKER_FACTOR : 1)
   );
@@ -58,7 +63,10 @@ export function selectQuote(passage: Passage): PassageSentence[] {
     }
   }
 
-  const quote = sentences.slice(best.start, best.end);
+  const needsAntecedent =
+    DEPENDENT_OPENING_PATTERN.test(sentences[best.start]?.text ?? '') &&
+    (sentences[best.start - 1]?.wordCount ?? Infinity) <= MIN_QUOTE_WORD_COUNT;
+  const quote = sentences.slice(best.start - Number(needsAntecedent), best.end);
   for (const next of sentences.slice(best.end)) {
     if (!shouldContinueQuote(quote, next)) break;
     quote.push(next);

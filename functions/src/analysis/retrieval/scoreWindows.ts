@@ -19,14 +19,22 @@ const DISCUSSION_WEIGHTS = {
   speakerShare: 4.2,
   source: 3,
   sourceSpeaker: 2.2,
-  // These four apply to the passage's best sentence.
+  // These five apply to the passage's best sentence.
   sentence: 1,
   speakerSentence: 2.5,
   phrase: 1,
+  subject: 0,
   definition: 0,
 };
 /** A fact is stated in one sentence, so its surroundings count for less. */
-const FACT_WEIGHTS = { ...DISCUSSION_WEIGHTS, preceding: 2, chapter: 3, sentence: 4, phrase: 5 };
+const FACT_WEIGHTS = {
+  ...DISCUSSION_WEIGHTS,
+  preceding: 2,
+  chapter: 3,
+  sentence: 4,
+  phrase: 5,
+  subject: 1.5,
+};
 const DEFINITION_WEIGHTS = { ...FACT_WEIGHTS, definition: 4 };
 type FeatureWeights = typeof DISCUSSION_WEIGHTS;
 
@@ -114,6 +122,7 @@ function scoreWindow(
       weights.sentence +
       weights.speakerSentence * Number(source.namedSpeakers.includes(sentence.label ?? '')) +
       weights.phrase * (sentence.phraseShare ?? 0) +
+      weights.subject * Number(sentence.startsWithTerm) +
       weights.definition * Number(sentence.isDefinition);
     return factor * weighSentence(sentence, termWeights);
   });

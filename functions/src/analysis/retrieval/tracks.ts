@@ -15,6 +15,7 @@ export const MAX_PASSAGE_WORD_COUNT = 120;
 const MAX_SENTENCE_WORD_COUNT = 60;
 const WINDOW_STRIDE_WORD_COUNT = 25;
 const MAX_PAIR_DISTANCE = 3;
+const SUBJECT_WORD_COUNT = 3;
 const DEFINITION_PATTERN = /^(?:(?:is|are|was|being) (?:a|an|the|when|truly)$|means |refers to)/;
 /** The notes are left out: a line of them repeats a moment that the transcript has in full. */
 const PASSAGE_KINDS: EntryKind[] = ['transcript', 'translation', 'slide', 'bookmark'];
@@ -90,6 +91,7 @@ function appendEntry(
         (termIndex, index) =>
           termIndex >= 0 && DEFINITION_PATTERN.test(words.slice(index + 1, index + 3).join(' ')),
       ),
+      startsWithTerm: termByWord.slice(0, SUBJECT_WORD_COUNT).some((termIndex) => termIndex >= 0),
       phraseShare: termIndexes.length > 0 ? measurePhraseShare(words, question) : 0,
       termIndexes,
       pairIndexes: termByWord.filter(

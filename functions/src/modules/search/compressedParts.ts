@@ -1,9 +1,4 @@
-import type {
-  DocumentReference,
-  DocumentSnapshot,
-  Firestore,
-  Transaction,
-} from 'firebase-admin/firestore';
+import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { gunzipSync, gzipSync } from 'node:zlib';
 
 // A JSON value of any size, compressed and stored in the documents `<path>:0`, `<path>:1`, …
@@ -36,7 +31,7 @@ function getParts(snapshots: DocumentSnapshot[]): Part[] {
 /** Null for a path without a value. One read per path when the values fit in one part. */
 export async function readValues<Value>(
   firestore: Firestore,
-  reader: Pick<Transaction, 'getAll'>,
+  reader: { getAll(...references: DocumentReference[]): Promise<DocumentSnapshot[]> },
   paths: string[],
 ): Promise<(StoredValue<Value> | null)[]> {
   const firstSnapshots = await reader.getAll(
