@@ -5,7 +5,8 @@ import { DAY_MS } from '@cuebook/core/time';
 import { createExtractiveCardGenerator } from '@cuebook/functions/adapters/extractiveCardGenerator';
 import { studyModule } from '@cuebook/functions/modules/study/module';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
-import { buildSlide, VOLCANO_SENTENCES } from '../support/noteFixtures';
+import { buildSlide } from '../support/noteFixtures';
+import { VOLCANO_SENTENCES } from '../support/topicSentences';
 import { buildSource, saveSource } from '../support/seedSource';
 import { startTestServer } from '../support/testServer';
 

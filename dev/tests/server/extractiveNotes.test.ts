@@ -6,14 +6,8 @@ import { createExtractiveNoteGenerator } from '@cuebook/functions/adapters/extra
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { SENTENCES_BY_LANGUAGE } from '../support/multilingualSentences';
-import {
-  BEE_SENTENCES,
-  buildSlide,
-  buildTranscript,
-  generateTestNotes,
-  LOAN_SENTENCES,
-  VOLCANO_SENTENCES,
-} from '../support/noteFixtures';
+import { buildSlide, buildTranscript, generateTestNotes } from '../support/noteFixtures';
+import { BEE_SENTENCES, LOAN_SENTENCES, VOLCANO_SENTENCES } from '../support/topicSentences';
 
 const LECTURE = [VOLCANO_SENTENCES, BEE_SENTENCES, LOAN_SENTENCES].flatMap((sentences) => [
   ...sentences,

@@ -3,13 +3,8 @@ import { createLanguageModelNoteGenerator } from '@cuebook/functions/adapters/la
 import { estimateTokenCount } from '@cuebook/functions/analysis/text/tokenBudget';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { startMockLanguageModel } from '../support/mockLanguageModel';
-import {
-  BEE_SENTENCES,
-  buildSlide,
-  buildTranscript,
-  generateTestNotes,
-  VOLCANO_SENTENCES,
-} from '../support/noteFixtures';
+import { buildSlide, buildTranscript, generateTestNotes } from '../support/noteFixtures';
+import { BEE_SENTENCES, VOLCANO_SENTENCES } from '../support/topicSentences';
 
 const readInput = (request) => JSON.parse(request.messages[1].content.split('\n\n')[0]);
 

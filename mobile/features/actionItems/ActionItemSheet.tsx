@@ -4,9 +4,9 @@ import { formatTimestamp } from '@cuebook/core/time';
 import { getSpeakerName, type Speaker } from '@cuebook/core/transcript';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
 import { FilterChip } from '../../components/FilterChip';
 import { FieldLabel, FormSheet } from '../../components/FormSheet';
+import { RemoveButton } from '../../components/RemoveButton';
 import { TextField } from '../../components/TextField';
 import { useSaveActionItem } from './queries';
 
@@ -80,12 +80,9 @@ export function ActionItemSheet({ item, speakers, onClosed }: ActionItemSheetPro
         maxLength={MAX_NAME_LENGTH}
         returnKeyType="done"
       />
-      <Button
+      <RemoveButton
         label="Remove action item"
-        icon="delete"
-        variant="danger"
-        size="medium"
-        onPress={() => {
+        onRemove={() => {
           setIsOpen(false);
           saveActionItem({ ...item, isRemoved: true });
         }}

@@ -5,8 +5,8 @@ import type { StoredSegment } from '@cuebook/core/transcript';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
 import { FormSheet } from '../../components/FormSheet';
+import { RemoveButton } from '../../components/RemoveButton';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { playHaptic } from '../../theme/haptics';
@@ -53,12 +53,9 @@ function BookmarkSheet({ bookmark, quote, onClosed }: BookmarkSheetProps): React
         maxLength={MAX_NOTE_LENGTH}
         multiline
       />
-      <Button
+      <RemoveButton
         label={`Remove ${kindName.toLowerCase()}`}
-        icon="delete"
-        variant="danger"
-        size="medium"
-        onPress={() => {
+        onRemove={() => {
           setIsOpen(false);
           deleteBookmark(bookmark);
         }}

@@ -1,8 +1,8 @@
 import { MAX_NOTE_LENGTH } from '@cuebook/core/limits';
 import { CLOZE_BLANK } from '@cuebook/core/study';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
 import { FieldLabel, FormSheet } from '../../components/FormSheet';
+import { RemoveButton } from '../../components/RemoveButton';
 import { TextField } from '../../components/TextField';
 import { useSaveCard } from './queries';
 import type { StudyCard } from './studyCards';
@@ -63,12 +63,9 @@ export function CardSheet({ card, onClosed }: CardSheetProps): ReactElement {
         maxLength={MAX_NOTE_LENGTH}
         multiline
       />
-      <Button
+      <RemoveButton
         label="Remove card"
-        icon="delete"
-        variant="danger"
-        size="medium"
-        onPress={() => {
+        onRemove={() => {
           setIsOpen(false);
           saveCard({ ...card, isRemoved: true });
         }}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '../../components/Icon';
 import { SHADOWS } from '../../theme/tokens';
+import { useIsShortScreen } from './useIsShortScreen';
 
 interface DeckIllustrationProps {
   icon: IconName;
@@ -10,8 +11,12 @@ interface DeckIllustrationProps {
 
 const CARD_CLASS = 'absolute h-[132px] w-[104px] rounded-card';
 
-/** Three fanned cards. */
-export function DeckIllustration({ icon, tone = 'accent' }: DeckIllustrationProps): ReactElement {
+/** Three fanned cards. A short screen needs the space for the buttons. */
+export function DeckIllustration({
+  icon,
+  tone = 'accent',
+}: DeckIllustrationProps): ReactElement | null {
+  if (useIsShortScreen()) return null;
   return (
     <View aria-hidden className="h-[156px] w-56 items-center justify-center">
       <View

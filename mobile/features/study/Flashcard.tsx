@@ -2,12 +2,14 @@ import { getTextDirection } from '@cuebook/core/languages';
 import { CLOZE_BLANK, splitCloze } from '@cuebook/core/study';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
 import { SourceCover } from '../../components/SourceCover';
 import { StoredImage } from '../../components/StoredImage';
 import { Text } from '../../components/Text';
 import { TimestampChip } from '../../components/TimestampChip';
 import { getPaletteColor, RADII, SHADOWS } from '../../theme/tokens';
 import type { StudyCard } from './studyCards';
+import { useIsShortScreen } from './useIsShortScreen';
 
 /** A longer question is set in smaller type. */
 const MAX_LARGE_QUESTION_LENGTH = 110;
@@ -19,7 +21,8 @@ interface CardFaceProps {
 }
 
 function CardQuestion({ card: { question, answer }, isRevealed }: CardFaceProps): ReactElement {
-  const variant = question.length > MAX_LARGE_QUESTION_LENGTH ? 'sectionTitle' : 'sheetTitle';
+  const isCompact = useIsShortScreen() || question.length > MAX_LARGE_QUESTION_LENGTH;
+  const variant = isCompact ? 'sectionTitle' : 'sheetTitle';
   const cloze = splitCloze(question);
   if (!cloze)
     return (
@@ -66,6 +69,21 @@ function CardAnswer({
   );
 }
 
+/** Screen readers use the "Show answer" button instead. */
+function AnswerCover(): ReactElement {
+  return (
+    <View
+      aria-hidden
+      className="min-h-24 grow items-center justify-center gap-2 rounded-card bg-background dark:bg-fill"
+    >
+      <Icon name="insight" size={26} color="textTertiary" />
+      <Text variant="label" color="textTertiary">
+        Tap to reveal
+      </Text>
+    </View>
+  );
+}
+
 interface FlashcardProps extends CardFaceProps {
   /** The number of cards that follow; up to two show as edges below this one. */
   followingCount: number;
@@ -102,16 +120,19 @@ export function Flashcard({
             </Text>
             <CardQuestion card={card} isRevealed={isRevealed} />
           </View>
-          {isRevealed && <CardAnswer card={card} />}
+          {isRevealed ? <CardAnswer card={card} /> : <AnswerCover />}
           {isRevealed && slide && (
             <View
+              accessible
+              role="img"
+              aria-label={`Slide: ${slide.caption}`}
               className="w-full overflow-hidden rounded-thumbnail border border-border bg-fill"
               style={{ aspectRatio: Math.max(MIN_SLIDE_ASPECT_RATIO, slide.width / slide.height) }}
             >
               <StoredImage
                 thumbnailKey={slide.thumbnailKey}
                 imageKey={slide.imageKey}
-                alt={`Slide: ${slide.caption}`}
+
                 contentFit="contain"
                 style={{ flex: 1, borderRadius: RADII.thumbnail }}
               />

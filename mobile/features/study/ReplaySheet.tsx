@@ -15,16 +15,14 @@ import { useSourceContent } from '../source/queries';
 import { MOMENT_ROW_INSET, MomentRow } from '../summary/MomentRow';
 import type { StudyCard } from './studyCards';
 
-const FOLLOWING_SEGMENT_COUNT = 2;
-
-/** What was said at the card's moment. It comes from the cache, so it also shows offline. */
+/** The card's segment and its neighbors. They come from the cache, so they also show offline. */
 function MomentTranscript({ card: { source, startMs } }: { card: StudyCard }): ReactElement {
   const content = useSourceContent(source).data;
   const { playFrom } = usePlayback();
   const segments = useMemo((): StoredSegment[] => {
     const allSegments = content?.segmentPages.flatMap((page) => page.segments) ?? [];
     const index = findIndexAtTime(allSegments, startMs);
-    return allSegments.slice(Math.max(0, index - 1), index + FOLLOWING_SEGMENT_COUNT + 1);
+    return allSegments.slice(Math.max(0, index - 1), index + 2);
   }, [content, startMs]);
   const activeIndex = useActiveIndex(segments);
   return (

@@ -58,7 +58,7 @@ export function StudyScreen({ scope }: { scope: StudyScope }): ReactElement {
           alwaysBounceVertical={false}
           contentContainerClassName="grow justify-center pb-12"
         >
-          {session && undoReview ? (
+          {session && undoReview && totalCount > 0 ? (
             <SessionFinish
               session={session}
               cards={data.cards}

@@ -1,4 +1,5 @@
 import { getUserMessage } from '@cuebook/core/errors';
+import type { Source } from '@cuebook/core/source';
 import { formatDuration } from '@cuebook/core/time';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -20,10 +21,14 @@ import type { DeckRequests } from './useDeckRequests';
 
 const MAX_SUGGESTION_COUNT = 5;
 
+function listSourcesWithoutCards({ sources, decks }: StudyData): Source[] {
+  const deckIds = new Set(decks.filter(({ status }) => status === 'ready').map(({ id }) => id));
+  return sources.filter(({ id, status }) => status === 'ready' && !deckIds.has(id));
+}
+
 /** The newest ready sources without cards. Choosing one makes its cards. */
-function SourceSuggestions({ data: { sources, decks } }: { data: StudyData }): ReactElement | null {
-  const deckIds = new Set(decks.map(({ sourceId }) => sourceId));
-  const suggestions = sources.filter(({ id, status }) => status === 'ready' && !deckIds.has(id));
+function SourceSuggestions({ data }: { data: StudyData }): ReactElement | null {
+  const suggestions = listSourcesWithoutCards(data);
   if (suggestions.length === 0) return null;
   return (
     <View className="w-full max-w-[640px] self-center px-4">
@@ -67,24 +72,23 @@ function PendingDecks(): ReactElement {
   );
 }
 
-function describeMissingCards({ sources, decks, cards }: StudyData): {
+function describeMissingCards(data: StudyData): {
   title: string;
   message: string;
 } {
-  const readySources = sources.filter(({ status }) => status === 'ready');
-  if (cards.length > 0) {
+  if (data.cards.length > 0) {
     return {
       title: 'No cards left',
       message: 'You removed them all. You can restore any of them under All cards.',
     };
   }
-  if (readySources.length === 0) {
+  if (!data.sources.some(({ status }) => status === 'ready')) {
     return {
       title: 'No cards yet',
       message: 'Cards are made from finished notes. Come back once a video or recording is ready.',
     };
   }
-  if (readySources.every(({ id }) => decks.some(({ sourceId }) => sourceId === id))) {
+  if (listSourcesWithoutCards(data).length === 0) {
     return {
       title: 'Nothing to quiz',
       message: "We didn't find key terms to ask about. Lectures and talks work best.",

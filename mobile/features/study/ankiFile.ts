@@ -15,7 +15,7 @@ const HEADER_LINES = [
 ];
 
 function formatHtml(text: string): string {
-  return escapeUTF8(text).replace(/\r?\n/g, '<br>');
+  return escapeUTF8(text).replace(/\r?\n/g, '<br>').replace(/\s/g, ' ');
 }
 
 function quoteField(field: string): string {

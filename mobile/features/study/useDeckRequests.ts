@@ -37,7 +37,7 @@ export function useDeckRequests(
   const statuses = new Map(decks.map((deck) => [deck.sourceId, getDeckStatus(deck, Date.now())]));
   const readyIds = sources.filter(({ status }) => status === 'ready').map(({ id }) => id);
   const missingIds = isAutomatic && !isLoading ? readyIds.filter((id) => !statuses.has(id)) : [];
-  const failedIds = readyIds.filter((id) => statuses.get(id) === 'failed');
+  const failedIds = isAutomatic ? readyIds.filter((id) => statuses.get(id) === 'failed') : [];
   const generatingIds = readyIds.filter((id) => statuses.get(id) === 'generating');
 
   function requestDecks(candidateIds: string[]): void {
