@@ -22,7 +22,15 @@ const browserSharing: Sharing = {
   shareText: (text) => navigator.clipboard.writeText(text),
 };
 
+/** react-native-web ignores `thumbColor` on a switch that is on, and draws focus rings that phones lack. */
+const PREVIEW_CSS = `
+  div:has(> input[role='switch']) > div:nth-child(2) { background-color: white !important; }
+  input, textarea { outline: none; }`;
+
 export function createBrowserServices(addresses: StackAddresses): Services {
+  document.head.append(
+    Object.assign(document.createElement('style'), { textContent: PREVIEW_CSS }),
+  );
   const app = createEmulatorApp();
   const base: BaseServices = {
     config: createDevConfig(addresses),

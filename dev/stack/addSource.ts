@@ -13,7 +13,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import { openAsBlob } from 'node:fs';
 import { readFile } from 'node:fs/promises';
-import { basename } from 'node:path';
+import { parse } from 'node:path';
 import type { Sample } from '../samples/sampleLibrary';
 import type { TestAccount } from './stackClient';
 
@@ -44,7 +44,7 @@ interface FileOptions extends Partial<SourceOptions> {
 export async function addFile(
   { callApi }: TestAccount,
   path: string,
-  { title = basename(path), kind = 'file', subtitlePath, ...options }: FileOptions = {},
+  { title = parse(path).name, kind = 'file', subtitlePath, ...options }: FileOptions = {},
 ): Promise<Source> {
   const file = await openAsBlob(path);
   const { source, mediaKey } = await callApi(startUploadEndpoint, {
