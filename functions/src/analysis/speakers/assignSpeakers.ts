@@ -12,7 +12,7 @@ export interface SpeakerRequest {
   /** In time order. */
   sentences: TimedText[];
   /** The output of `analyzeAudioChunk` for each chunk, in time order. Unread when all sentences have a name. */
-  voiceFeatures: AsyncIterable<Uint8Array>;
+  voiceFeatures: AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
   /** Null selects the count automatically. */
   speakerCount: number | null;
 }

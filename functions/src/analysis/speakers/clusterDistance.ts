@@ -4,14 +4,17 @@ import { COEFFICIENT_COUNT } from './cepstrum';
 import { computeLogDeterminant, type Gaussian } from './gaussian';
 import { FRAME_MS } from './voiceFeatures';
 
-/** Clusters that are closer than this are one speaker. */
-export const SAME_SPEAKER_DISTANCE = 0.61;
+const SAME_SPEAKER_DISTANCE = 0.88;
+const JUMP_EXPONENT = 0.75;
+const REFERENCE_MERGE_COUNT = 3;
+/** With fewer merges, there is no level to compare a distance with. */
+const MIN_REFERENCE_MERGE_COUNT = 2;
 
 /** The lowest coefficients follow the microphone and its distance more than the voice. */
 const CHANNEL_COEFFICIENT_COUNT = 3;
 const MEAN_WEIGHT = 0.1;
 /** The turn count at which the difference of means gets half its weight. */
-const HALF_WEIGHT_TURN_COUNT = 2;
+const HALF_WEIGHT_TURN_COUNT = 6;
 const SAMPLING_NOISE_SEC = 3;
 const SELECTION_BIAS_SEC = 0.6;
 
@@ -57,4 +60,17 @@ export function measureClusterDistance(
     estimateChanceDeviation(first, totalFrameCount) +
     estimateChanceDeviation(second, totalFrameCount);
   return distance / (1 + chanceDeviation);
+}
+
+/**
+ * Whether the closest pair of clusters, at `distance`, is two speakers. Reverberation shrinks all
+ * distances, so a jump above those of the latest merges counts as well as the distance itself.
+ */
+export function areDifferentSpeakers(distance: number, mergedDistances: number[]): boolean {
+  const latestDistances = mergedDistances.slice(-REFERENCE_MERGE_COUNT);
+  const referenceDistance =
+    latestDistances.reduce((sum, value) => sum + value, 0) / latestDistances.length;
+  const jump =
+    latestDistances.length < MIN_REFERENCE_MERGE_COUNT ? 1 : distance / referenceDistance;
+  return distance * jump ** JUMP_EXPONENT > SAME_SPEAKER_DISTANCE;
 }

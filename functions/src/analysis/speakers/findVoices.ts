@@ -1,10 +1,6 @@
 import type { Matrix } from 'ml-matrix';
 import { selectEvenly } from '../selectEvenly';
-import {
-  measureClusterDistance,
-  SAME_SPEAKER_DISTANCE,
-  type VoiceCluster,
-} from './clusterDistance';
+import { measureClusterDistance, areDifferentSpeakers, type VoiceCluster } from './clusterDistance';
 import {
   computePriorCovariance,
   fitGaussian,
@@ -80,9 +76,11 @@ export function findVoices(blocks: BlockStatistics[], speakerCount: number | nul
   const seeds = createSeedClusters(selectEvenly(pieces, MAX_SEED_PIECE_COUNT), prior, seedCount);
 
   let clusters = resegment(blocks, seeds, prior);
+  const mergedDistances: number[] = [];
   while (clusters.length > minCount) {
     const { pair, distance } = findClosestPair(clusters);
-    if (speakerCount === null && distance > SAME_SPEAKER_DISTANCE) break;
+    if (speakerCount === null && areDifferentSpeakers(distance, mergedDistances)) break;
+    mergedDistances.push(distance);
     const others = clusters.filter((cluster) => !pair.includes(cluster));
     const merged = sumStatistics(pair.map(({ statistics }) => statistics));
     clusters = resegment(blocks, [merged, ...others.map(({ statistics }) => statistics)], prior);
