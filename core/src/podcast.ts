@@ -23,7 +23,7 @@ export const podcastSchema = z.object({
   durationSec: z.number(),
   /** Null while the script is being written, then the share of its lines that is spoken. */
   synthesisProgress: z.number().nullable(),
-  /** The level of equally long spans of the audio, from 0 to 1. */
+  /** The relative loudness of equally long spans of the audio, from 0 to 1. */
   waveform: z.array(z.number()),
 });
 export type Podcast = z.infer<typeof podcastSchema>;

@@ -5,12 +5,12 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { RoundButton } from '../../components/RoundButton';
-import { SourceCover } from '../../components/SourceCover';
 import { Text } from '../../components/Text';
-import { COLORS, RADII, SHADOWS } from '../../theme/tokens';
+import { COLORS, RADII } from '../../theme/tokens';
 import { SkipButton, SpeedButton } from '../player/PlayerButtons';
 import { usePlayback, usePlaybackState } from '../player/usePlayback';
 import { HOSTS_LABEL } from './hosts';
+import { PodcastCover } from './PodcastCover';
 import { useSharePodcast } from './queries';
 import { WaveformScrubber } from './WaveformScrubber';
 
@@ -71,7 +71,7 @@ export function PodcastPlayer({
     <PlayerSurface radius={RADII.card}>
       <View className="gap-2 p-4">
         <View className="flex-row items-center gap-3.5">
-          <SourceCover source={source} size={88} />
+          <PodcastCover />
           <View className="flex-1 gap-0.5">
             <Text variant="caption" style={{ color: COLORS.dark.green }}>
               {isExtractive ? 'From the transcript' : 'AI podcast'} ·{' '}
@@ -111,7 +111,7 @@ export function CompactPodcastPlayer(): ReactElement {
     (state) => `${formatTimestamp(state.positionMs)} / ${formatTimestamp(state.durationMs)}`,
   );
   return (
-    <View className="absolute inset-x-4 top-2 rounded-sheet" style={SHADOWS.floating}>
+    <View className="absolute inset-x-0 top-0 bg-background px-4 py-2">
       <PlayerSurface radius={RADII.sheet}>
         <View className="flex-row items-center gap-1 px-2 py-1.5">
           <PodcastPlayButton size={40} />

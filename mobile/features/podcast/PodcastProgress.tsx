@@ -46,7 +46,7 @@ export function PodcastProgress({
     <EmptyState
       illustration={<HostsIllustration />}
       title="Making your podcast"
-      message="You can leave. It will be here when it's done."
+      message="You can keep reading or close the app. It will be here when it's done."
     >
       <View className="gap-3 rounded-card bg-surface p-3.5">
         {STEP_LABELS.map((label, index) => (

@@ -69,7 +69,7 @@ export function PodcastPrompt({ source, hasFailed }: PodcastPromptProps): ReactE
       icon="error"
       tone="danger"
       title="The podcast didn't finish"
-      message="Something went wrong on our side. It doesn't count toward your podcasts this month."
+      message="Something went wrong on our side. This try wasn't counted."
     >
       {actions}
     </EmptyState>
@@ -77,7 +77,7 @@ export function PodcastPrompt({ source, hasFailed }: PodcastPromptProps): ReactE
     <EmptyState
       illustration={<HostsIllustration />}
       title="Listen to the recap"
-      message={`${HOSTS_LABEL} talk through every chapter in a few minutes. Each line links to its moment.`}
+      message={`${HOSTS_LABEL} talk you through every chapter in a few minutes.`}
     >
       {actions}
     </EmptyState>

@@ -24,7 +24,7 @@ export function PodcastTab({ source, content, onScroll }: SourceTabProps): React
     <ScrollView
       onScroll={onScroll}
       scrollEventThrottle={32}
-      contentContainerStyle={{ paddingBottom }}
+      contentContainerStyle={{ flexGrow: 1, justifyContent: 'center', paddingBottom }}
     >
       {podcast?.status === 'generating' ? (
         <PodcastProgress synthesisProgress={podcast.synthesisProgress} />

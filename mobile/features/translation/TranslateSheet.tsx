@@ -71,7 +71,10 @@ function LanguageChoice({ source }: { source: Source }): ReactElement {
     ({ value, isDisabled }) => value === preferredLanguage && !isDisabled,
   )?.value;
   const startedOptions = options.filter(({ value }) => findTranslation(value));
-  const otherOptions = options.filter(({ value }) => !findTranslation(value));
+  const otherOptions = options.filter(
+    ({ value, isDisabled }) => !findTranslation(value) && !isDisabled,
+  );
+  const unavailableNames = options.filter(({ isDisabled }) => isDisabled).map(({ label }) => label);
 
   function renderGroup(heading: string, groupOptions: Option<LanguageCode>[]): ReactElement | null {
     if (groupOptions.length === 0) return null;
@@ -106,6 +109,7 @@ function LanguageChoice({ source }: { source: Source }): ReactElement {
       onClose={goBack}
       footer={
         <>
+          <OfflineBanner message="Connect to translate or to change the language." />
           {translate.error && <InlineError message={getUserMessage(translate.error)} />}
           <Button
             label={getActionLabel(language, findTranslation(language))}
@@ -117,9 +121,13 @@ function LanguageChoice({ source }: { source: Source }): ReactElement {
         </>
       }
     >
-      <OfflineBanner message="Connect to translate or to change the language." />
       {renderGroup('Your translations', startedOptions)}
       {renderGroup(startedOptions.length > 0 ? 'More languages' : 'Translate into', otherOptions)}
+      {unavailableNames.length > 0 && (
+        <Text variant="footnote" color="textTertiary" className="px-1">
+          Not available: {unavailableNames.join(', ')}.
+        </Text>
+      )}
     </SheetScreen>
   );
 }

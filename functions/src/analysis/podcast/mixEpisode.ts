@@ -72,12 +72,10 @@ function getPauseMs(line: Line, nextLine: Line | undefined): number {
   return nextLine.voice === line.voice ? PAUSES_MS.sameVoice : PAUSES_MS.voiceChange;
 }
 
-/** All speech has about the same level, so the range of levels is stretched to show its shape. */
+/** All speech has about the same level, so each span's rank shows the shape better than its level. */
 function computeWaveform(samples: Int16Array): number[] {
   const levels = measureLevels(samples, Math.ceil(samples.length / WAVEFORM_LENGTH));
-  const minLevel = Math.min(...levels);
-  const range = Math.max(...levels) - minLevel || 1;
-  return levels.map((level) => Number(((level - minLevel) / range).toFixed(2)));
+  return levels.map((level) => levels.filter((other) => other < level).length / levels.length);
 }
 
 /** Joins the output of `prepareClip` with pauses, and records where each line starts. */
