@@ -1,16 +1,22 @@
 import { formatTimestamp, SECOND_MS } from '@cuebook/core/time';
+import { execa } from 'execa';
 import { readFile } from 'node:fs/promises';
 import type { Page } from 'playwright-core';
-import { generateSampleLibrary } from '../../samples/sampleLibrary';
+import { generateSampleLibrary, type Sample } from '../../samples/sampleLibrary';
 import { SAMPLE_DIRECTORY } from '../../stack/paths';
 import type { TestAccount } from '../../stack/stackClient';
 import type { Preview } from '../preview';
 import type { ScenarioContext } from '../scenario';
 
-/** Makes the sample interview the browser's microphone input. */
-async function playSampleAsMicrophone(page: Page): Promise<void> {
+async function getInterview(): Promise<Sample> {
   const interview = (await generateSampleLibrary(SAMPLE_DIRECTORY)).at(-1);
   if (!interview) throw new Error('The sample library is empty');
+  return interview;
+}
+
+/** Makes the sample interview the browser's microphone input. */
+async function playSampleAsMicrophone(page: Page): Promise<void> {
+  const interview = await getInterview();
   const dataUrl = `data:${interview.mimeType};base64,${await readFile(interview.mediaPath, 'base64')}`;
   await page.evaluate(`void (navigator.mediaDevices.getUserMedia = async () => {
     const audio = new Audio(${JSON.stringify(dataUrl)});
@@ -77,6 +83,18 @@ async function captureRefusedUpload({ page, capture, setOnline, goBack }: Previe
   await goBack();
 }
 
+/** Recovery measures ADTS, which phones record and browsers do not. */
+async function convertRecordingsToAdts(page: Page, { userId }: TestAccount): Promise<void> {
+  const input = ['-i', (await getInterview()).mediaPath];
+  const { stdout } = await execa('ffmpeg', [...input, '-c', 'copy', '-f', 'adts', '-'], {
+    encoding: 'base64',
+  });
+  await page.evaluate(`(async ({ files }, directory) => {
+    const bytes = Uint8Array.from(atob('${stdout}'), (character) => character.charCodeAt(0));
+    for (const name of await files.list(directory)) await files.write(directory + '/' + name, bytes);
+  })(cuebookPreview.services, 'v1/${userId}/outbox/recordings')`);
+}
+
 /** Sign-out leaves the same unsaved recording as a crash. */
 async function captureRecovery(
   { page, capture, navigate }: Preview,
@@ -86,6 +104,7 @@ async function captureRecovery(
   await waitForElapsedSeconds(page, 3);
   await page.evaluate('cuebookPreview.services.auth.signOut()');
   await page.getByRole('button', { name: 'Email me a code' }).waitFor();
+  await convertRecordingsToAdts(page, account);
   await page.evaluate(
     `cuebookPreview.signIn(${JSON.stringify(account.customToken)}).then(() => null)`,
   );

@@ -235,6 +235,13 @@ describe('recovery', () => {
     expect(microphone.session).toBeNull();
   });
 
+  test('keeps the audio when the account reopens while it is still closing', async () => {
+    await startRecording();
+    const options = { userId, files, microphone, uploadQueue };
+    [, recorder] = await Promise.all([openRecorder(options), openRecorder(options)]);
+    expect(getState().audio.durationMs).toBe(CAPTURE_MS);
+  });
+
   test('offers nothing to another account', async () => {
     await startRecording();
     userId = randomUUID();

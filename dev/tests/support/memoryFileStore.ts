@@ -23,6 +23,8 @@ export function createMemoryFileStore() {
     write: async (path, content) => void contents.set(path, Buffer.from(content)),
     importFile: async (uri, path) => void contents.set(path, Buffer.from(externalFiles.get(uri))),
     async move(sourcePath, path) {
+      // Like expo-file-system, it deletes the destination before it looks for the source.
+      contents.delete(path);
       contents.set(path, getContent(sourcePath));
       contents.delete(sourcePath);
     },

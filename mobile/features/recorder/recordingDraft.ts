@@ -48,6 +48,18 @@ export function removeDraft(userId: string): Promise<void> {
   return AsyncStorage.removeItem(getDraftKey(userId));
 }
 
+/** A move replaces its destination first, so a second move of the same file would delete the audio. */
+let pendingMove: Promise<unknown> = Promise.resolve();
+
+/** Never rejects: after a failure, as on a full disk, the audio is still usable at `sourcePath`. */
+function moveOnce(files: FileStore, sourcePath: string, path: string): Promise<unknown> {
+  const move = pendingMove.then(async () => {
+    if ((await files.getSize(sourcePath)) !== null) await files.move(sourcePath, path);
+  });
+  pendingMove = Promise.allSettled([move]);
+  return pendingMove;
+}
+
 /** Moves the draft's audio into the account's outbox. Idempotent. Null when nothing was recorded. */
 export async function collectAudio(
   files: FileStore,
@@ -55,13 +67,11 @@ export async function collectAudio(
   draft: RecordingDraft,
 ): Promise<RecordedAudio | null> {
   const outboxPath = `${getStoragePrefix(userId, 'outbox')}/recordings/${draft.id}.aac`;
-  let path = outboxPath;
-  if ((await files.getSize(draft.capturePath)) !== null) {
-    // A full disk may have no room for the directory. The audio is usable where it is.
-    await files.move(draft.capturePath, outboxPath).catch(() => (path = draft.capturePath));
+  await moveOnce(files, draft.capturePath, outboxPath);
+  for (const path of [draft.capturePath, outboxPath]) {
+    const sizeBytes = await files.getSize(path);
+    if (sizeBytes) return { path, sizeBytes, durationMs: await measureAdtsDurationMs(files, path) };
+    if (sizeBytes === 0) await files.remove(path);
   }
-  const sizeBytes = await files.getSize(path);
-  if (sizeBytes) return { path, sizeBytes, durationMs: await measureAdtsDurationMs(files, path) };
-  await files.remove(path);
   return null;
 }
