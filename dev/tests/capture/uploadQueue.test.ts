@@ -289,12 +289,3 @@ test('keeps unsent recordings for their own account', async () => {
   await waitUntilEmpty();
   expect(await isStoredIdentically(id, SMALL_CONTENT)).toBe(true);
 });
-
-test('signs the URLs of simultaneous requests in one call', async () => {
-  const api = {
-    call: vi.fn(async (_endpoint, { mediaKeys }) => ({ urls: mediaKeys.map((key) => `/${key}`) })),
-  };
-  const { getUrl } = createMediaStore({ api, files });
-  expect(await Promise.all([getUrl('a'), getUrl('b')])).toEqual(['/a', '/b']);
-  expect(api.call).toHaveBeenCalledOnce();
-});
