@@ -1,24 +1,13 @@
-import { createS3Storage } from '@cuebook/functions/adapters/s3Storage';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { startTemporaryStorage } from '../../standIns/storage/temporaryStorage';
+import { createTestS3Storage } from '../support/testS3Storage';
 
 /** S3's minimum for every part but the last. */
 const PART_SIZE_BYTES = 5 * 1024 ** 2;
 
-/** SeaweedFS creates the bucket at the first write. docs/pipeline.md has its command. */
-function connectToS3() {
-  const name = 'cuebook-test';
-  const storage = createS3Storage({
-    url: process.env.STORAGE_TEST_URL,
-    bucket: name,
-    region: 'us-east-1',
-    accessKeyId: name,
-    secretAccessKey: name,
-  });
-  return { storage, stop() {} };
-}
+const connectToS3 = () => ({ storage: createTestS3Storage(), stop() {} });
 
 const IMPLEMENTATIONS = [
   { name: 'disk', start: startTemporaryStorage },

@@ -1,176 +1,16 @@
-import { deleteSourceEndpoint, retrySourceEndpoint } from '@cuebook/core/api/sources';
 import { CuebookError } from '@cuebook/core/errors';
-import { PROCESSING_STEPS } from '@cuebook/core/source';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@cuebook/core/time';
+import { DAY_MS, MINUTE_MS } from '@cuebook/core/time';
 import { createOpenAiSpeechRecognizer } from '@cuebook/functions/adapters/openAiSpeechRecognizer';
-import { getAccountTombstonePath } from '@cuebook/functions/modules/content/tombstones';
 import { Router } from 'express';
 import { Readable } from 'node:stream';
-import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { startModelApi } from '../../standIns/modelApi';
-import { createRecognition, createSentence } from '../support/mockSpeech';
-import { listDocumentPaths, usePipelineServer } from '../support/pipelineServer';
+import { useFaultFixture } from '../support/faultFixture';
+import { createRecognition } from '../support/mockSpeech';
 import { generateMedia, SPEECH } from '../support/testMedia';
 
-const STEPS = ['prepare', 'split', 'visuals', 'rendition', 'chunk', 'speakers', 'notes', 'publish'];
-
-const fixture = usePipelineServer();
-
-let recording;
-
-beforeAll(async () => {
-  recording = await generateMedia('recording.aac', 3.5, SPEECH);
-});
-
-/** A recording passes through every step. */
-const addRecording = (fields) =>
-  fixture.client.addFile(recording, { kind: 'recording', ...fields });
-
-/** Calls `intercept` before each write to Firestore, storage or the queue. Returns the undo function. */
-function interceptWrites(intercept) {
-  const { firestore, storage, taskQueue } = fixture.context;
-  const spies = [
-    [firestore, 'runTransaction'],
-    [storage, 'putObject'],
-    [storage, 'deletePrefix'],
-    [taskQueue, 'enqueueTask'],
-  ].map(([target, method]) => {
-    const write = target[method].bind(target);
-    return vi.spyOn(target, method).mockImplementation(async (...parameters) => {
-      await intercept();
-      return write(...parameters);
-    });
-  });
-  return () => spies.forEach((spy) => spy.mockRestore());
-}
-
-/** Runs the next task, and `interrupt` once the task has read its input but written nothing. */
-async function interruptNextTask(interrupt) {
-  const restoreWrites = interceptWrites(() => {
-    restoreWrites();
-    return interrupt();
-  });
-  await fixture.taskQueue.runNextTask();
-}
-
-async function expectReadyOnce(sourceId) {
-  const { client } = fixture;
-  const { segments, speakers, notes } = await client.readContent(sourceId);
-  expect(await client.readSource(sourceId)).toMatchObject({
-    status: 'ready',
-    stepsDone: PROCESSING_STEPS,
-  });
-  expect(segments).toMatchObject([{ text: createSentence(0), speakerId: speakers[0].id }]);
-  expect(notes).not.toBeNull();
-  expect(await client.readUsedMinutes()).toBe(1);
-  expect(await client.listObjects(sourceId)).toEqual(['original', 'rendition.m4a']);
-}
-
-async function expectFailedAndRefunded(sourceId, errorCode = 'processing_failed') {
-  expect(await fixture.client.readSource(sourceId)).toMatchObject({ status: 'failed', errorCode });
-  expect(await fixture.client.readUsedMinutes()).toBe(0);
-}
-
-async function retrySource(sourceId) {
-  await fixture.client.callApi(retrySourceEndpoint, { sourceId });
-  await fixture.taskQueue.runAllTasks();
-}
-
-describe('delivery', () => {
-  test('ends ready when every step crashes before each of its writes in turn', async () => {
-    const { taskQueue } = fixture;
-    const sourceId = await addRecording({ targetLang: 'es' });
-    let crashCount = 0;
-
-    while (taskQueue.pendingTasks.length > 0) {
-      const task = taskQueue.pendingTasks.shift();
-      for (let allowedWriteCount = 0, isDelivered = false; !isDelivered; allowedWriteCount += 1) {
-        let writeCount = 0;
-        const restoreWrites = interceptWrites(() => {
-          if ((writeCount += 1) > allowedWriteCount) throw new Error('Crash');
-        });
-        isDelivered = await taskQueue.deliverTask(task).then(
-          () => true,
-          () => false,
-        );
-        crashCount += isDelivered ? 0 : 1;
-        restoreWrites();
-      }
-    }
-
-    expect(crashCount).toBeGreaterThan(2 * STEPS.length);
-    await expectReadyOnce(sourceId);
-    expect((await fixture.client.readContent(sourceId)).translations).toMatchObject([
-      { status: 'ready' },
-    ]);
-  });
-
-  test('ends ready when a duplicate of every task overtakes it', async () => {
-    const { taskQueue } = fixture;
-    const sourceId = await addRecording();
-
-    while (taskQueue.pendingTasks.length > 0) {
-      const [task] = taskQueue.pendingTasks;
-      await interruptNextTask(() => taskQueue.deliverTask(task));
-    }
-
-    await expectReadyOnce(sourceId);
-  });
-
-  test('changes nothing when every task is delivered again after the end', async () => {
-    const source = await fixture.client.processFile(recording, { kind: 'recording' });
-
-    for (const task of fixture.taskQueue.deliveredTasks) await fixture.taskQueue.deliverTask(task);
-
-    expect(await fixture.client.readSource(source.id)).toEqual(source);
-    await expectReadyOnce(source.id);
-  });
-});
-
-describe.each(STEPS)('during %s', (step) => {
-  test('a task that outlives its stalled attempt leaves the retry unchanged', async () => {
-    const sourceId = await addRecording();
-    await fixture.runUntilStep(step);
-    let retriedSource;
-
-    await interruptNextTask(async () => {
-      await fixture.sweepAfter(HOUR_MS);
-      await expectFailedAndRefunded(sourceId);
-      await retrySource(sourceId);
-      retriedSource = await fixture.client.readSource(sourceId);
-    });
-
-    expect(await fixture.client.readSource(sourceId)).toEqual(retriedSource);
-    await expectReadyOnce(sourceId);
-  });
-
-  test('deletion leaves no document and no object', async () => {
-    const { client, context } = fixture;
-    const sourceId = await addRecording();
-    await fixture.runUntilStep(step);
-
-    await interruptNextTask(() => client.callApi(deleteSourceEndpoint, { sourceId }));
-    await fixture.taskQueue.runAllTasks();
-
-    expect(await listDocumentPaths(context.firestore.doc(`users/${client.userId}`))).toEqual([]);
-    expect(await client.listObjects(sourceId)).toEqual([]);
-    // Cancelling is free until the transcript is final.
-    expect(await client.readUsedMinutes()).toBe(['notes', 'publish'].includes(step) ? 1 : 0);
-  });
-});
-
-test('a task stores nothing once the account is deleted', async () => {
-  const { client, context } = fixture;
-  const sourceId = await addRecording();
-  await fixture.runUntilStep('chunk');
-
-  await interruptNextTask(() =>
-    context.firestore.doc(getAccountTombstonePath(client.userId)).set({}),
-  );
-  await fixture.taskQueue.runAllTasks();
-
-  expect((await client.readContent(sourceId)).segments).toEqual([]);
-});
+const { fixture, addRecording, expectReadyOnce, expectFailedAndRefunded, retrySource } =
+  useFaultFixture();
 
 describe('a failing dependency', () => {
   test.each([
@@ -191,7 +31,7 @@ describe('a failing dependency', () => {
       maxConcurrentRequests: 1,
     });
 
-    const source = await fixture.client.processFile(recording);
+    const source = await fixture.client.processFile(fixture.recording);
 
     await expectFailedAndRefunded(source.id);
   });
@@ -203,7 +43,7 @@ describe('a failing dependency', () => {
       segments,
     });
 
-    const source = await fixture.client.processFile(recording);
+    const source = await fixture.client.processFile(fixture.recording);
 
     await expectFailedAndRefunded(source.id);
     expect((await fixture.client.readContent(source.id)).segments).toEqual([]);
@@ -212,7 +52,7 @@ describe('a failing dependency', () => {
   test('ends ready when the recognizer fails once', async () => {
     fixture.context.speechRecognizer.recognizeSpeech.mockRejectedValueOnce(new Error('Overloaded'));
 
-    await expectReadyOnce((await fixture.client.processFile(recording)).id);
+    await expectReadyOnce((await fixture.client.processFile(fixture.recording)).id);
   });
 
   test('keeps the transcript when the language model fails, so that a retry does not repeat it', async () => {
@@ -220,7 +60,7 @@ describe('a failing dependency', () => {
     const draftNotes = vi
       .spyOn(context.noteGenerator, 'draftNotes')
       .mockRejectedValue(new Error('Down'));
-    const source = await fixture.client.processFile(recording);
+    const source = await fixture.client.processFile(fixture.recording);
     await expectFailedAndRefunded(source.id);
 
     draftNotes.mockRestore();
@@ -268,7 +108,7 @@ describe('a failing dependency', () => {
 
   test('fails with site_blocked, refunds and keeps no media when a download breaks off', async () => {
     async function* generateChunks() {
-      yield recording;
+      yield fixture.recording;
       throw new CuebookError('site_blocked', 'HTTP Error 429');
     }
     fixture.context.videoSite.downloadTrack.mockImplementation(() =>

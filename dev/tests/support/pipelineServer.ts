@@ -13,7 +13,7 @@ import { sourcesModule } from '@cuebook/functions/modules/sources/module';
 import { translationModule } from '@cuebook/functions/modules/translation/module';
 import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
-import { afterEach, beforeEach, vi } from 'vitest';
+import { afterEach, beforeEach, expect, vi } from 'vitest';
 import { createRecordingPushSender } from '../../standIns/push/recordingPushSender';
 import { startTemporaryStorage } from '../../standIns/storage/temporaryStorage';
 import { createRecognition } from './mockSpeech';
@@ -98,6 +98,11 @@ function createClient(server, account) {
   const readSource = async (sourceId) =>
     (await context.firestore.doc(getSourcePath(getAddress(sourceId))).get()).data();
 
+  const listSources = async () =>
+    (await context.firestore.collection(`users/${userId}/sources`).get()).docs.map((document) =>
+      document.data(),
+    );
+
   return {
     ...account,
     startUpload,
@@ -120,10 +125,13 @@ function createClient(server, account) {
       return { ...content, segments: content.segmentPages.flatMap((page) => page.segments) };
     },
     readUsedMinutes: async () => (await account.readUser()).minutesUsedThisMonth,
-    listSources: async () =>
-      (await context.firestore.collection(`users/${userId}/sources`).get()).docs.map((document) =>
-        document.data(),
-      ),
+    listSources,
+    /** Expects `request` to fail with `code` and to leave no source and no object. */
+    async expectRefusal(request, code) {
+      await expect(request).rejects.toMatchObject({ code });
+      expect(await listSources()).toEqual([]);
+      expect(await context.storage.listKeys('users/')).toEqual([]);
+    },
     /** The source's object keys, without their common prefix. */
     async listObjects(sourceId) {
       const prefix = `${getSourcePath(getAddress(sourceId))}/`;

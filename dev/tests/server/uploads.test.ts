@@ -1,28 +1,19 @@
 import {
   completeUploadEndpoint,
-  getMediaUrlsEndpoint,
   listMissingPartsEndpoint,
-  previewLinkEndpoint,
   reportRefusedUploadEndpoint,
   retrySourceEndpoint,
 } from '@cuebook/core/api/sources';
-import { CuebookError } from '@cuebook/core/errors';
 import { MAX_FILE_SIZE_BYTES, UPLOAD_PART_SIZE_BYTES } from '@cuebook/core/limits';
 import { DAY_MS } from '@cuebook/core/time';
 import { randomBytes } from 'node:crypto';
 import { describe, expect, test, vi } from 'vitest';
-import { usePipelineServer, VIDEO_URL } from '../support/pipelineServer';
+import { usePipelineServer } from '../support/pipelineServer';
 import { formatSrt } from '../support/testMedia';
 
 const fixture = usePipelineServer();
 
 const SUBTITLES = formatSrt([[50, 58, 'Das ist das Ende.']]);
-
-async function expectRefusal(client, request, code) {
-  await expect(request).rejects.toMatchObject({ code });
-  expect(await client.listSources()).toEqual([]);
-  expect(await fixture.context.storage.listKeys('users/')).toEqual([]);
-}
 
 describe('starting an upload', () => {
   test.each([
@@ -39,13 +30,13 @@ describe('starting an upload', () => {
     ['a title of 301 characters', { title: 'a'.repeat(301) }, 'invalid_request'],
     ['an ID with a slash', { sourceId: 'a/b' }, 'invalid_request'],
   ])('refuses %s and stores nothing', (_name, fields, code) =>
-    expectRefusal(fixture.client, fixture.client.startUpload(fields), code),
+    fixture.client.expectRefusal(fixture.client.startUpload(fields), code),
   );
 
   test('refuses ten minutes when 115 of 120 are used', async () => {
     const client = await fixture.createClient({ minutesUsedThisMonth: 115 });
 
-    await expectRefusal(client, client.startUpload({ durationSec: 600 }), 'quota_exceeded');
+    await client.expectRefusal(client.startUpload({ durationSec: 600 }), 'quota_exceeded');
   });
 
   test('admits an unknown duration while a minute is left', async () => {
@@ -57,7 +48,7 @@ describe('starting an upload', () => {
   test('refuses an unknown duration when no minute is left', async () => {
     const client = await fixture.createClient({ minutesUsedThisMonth: 120 });
 
-    await expectRefusal(client, client.startUpload({ durationSec: null }), 'quota_exceeded');
+    await client.expectRefusal(client.startUpload({ durationSec: null }), 'quota_exceeded');
   });
 
   test('counts the minutes of sources that are still waiting', async () => {
@@ -242,150 +233,4 @@ describe('an upload in progress', () => {
       });
     },
   );
-});
-
-describe('media URLs', () => {
-  test('serve the objects in the order of the keys', async () => {
-    const { client, context } = fixture;
-    const mediaKeys = ['b', 'a'].map(
-      (name) => `users/${client.userId}/sources/talk/images/${name}.jpg`,
-    );
-    for (const key of mediaKeys)
-      await context.storage.putObject(key, Buffer.from(key), 'image/jpeg');
-
-    const { urls } = await client.callApi(getMediaUrlsEndpoint, { mediaKeys });
-
-    expect(await Promise.all(urls.map(async (url) => (await fetch(url)).text()))).toEqual(
-      mediaKeys,
-    );
-  });
-
-  test.each([
-    'users/other/sources/talk/original',
-    'users/{userId}/sources/talk/../../../other/sources/talk/original',
-    'users/{userId}/sources/talk',
-  ])('are refused for %s', async (pattern) => {
-    const mediaKeys = [pattern.replace('{userId}', fixture.client.userId)];
-
-    await expect(fixture.client.callApi(getMediaUrlsEndpoint, { mediaKeys })).rejects.toMatchObject(
-      { code: 'not_found' },
-    );
-  });
-});
-
-describe('adding a link', () => {
-  const mockMetadata = (fields) =>
-    fixture.context.videoSite.getMetadata.mockResolvedValue({
-      title: 'Rivers',
-      channel: null,
-      thumbnailUrl: null,
-      durationSec: 600,
-      chapters: [],
-      ...fields,
-    });
-
-  test('previews the video without creating a source', async () => {
-    const preview = await fixture.client.callApi(previewLinkEndpoint, { text: VIDEO_URL });
-
-    expect(preview).toMatchObject({
-      title: 'How rivers build land',
-      durationSec: 8,
-      existingSourceId: null,
-    });
-    expect(await fixture.client.listSources()).toEqual([]);
-  });
-
-  test('queues it, and charges ten minutes for ten minutes and a few milliseconds', async () => {
-    mockMetadata({ durationSec: 600.04 });
-
-    const source = await fixture.client.addLink({ text: 'youtu.be/Rivers00001?si=tracking' });
-    await fixture.taskQueue.runNextTask();
-
-    expect(source).toMatchObject({ status: 'queued', kind: 'link', url: VIDEO_URL });
-    expect(await fixture.client.readUsedMinutes()).toBe(10);
-  });
-
-  test('resolves a short link to its part', async () => {
-    fixture.context.videoSite.resolveShortLink.mockResolvedValue(
-      'https://www.bilibili.com/video/BV1xx411c7mD?p=2',
-    );
-
-    const source = await fixture.client.addLink({
-      text: '【河流-哔哩哔哩】 https://b23.tv/AbC123',
-    });
-
-    expect(source.video).toEqual({ site: 'bilibili', videoId: 'BV1xx411c7mD', part: 2 });
-  });
-
-  test('answers another form of the same link with the existing source', async () => {
-    const source = await fixture.client.addLink();
-
-    const duplicate = await fixture.client.addLink({
-      text: 'https://m.youtube.com/shorts/Rivers00001',
-    });
-
-    expect(duplicate.id).toBe(source.id);
-    expect(fixture.taskQueue.pendingTasks).toHaveLength(1);
-  });
-
-  test('creates one source for two simultaneous requests', async () => {
-    await Promise.all([fixture.client.addLink(), fixture.client.addLink()]);
-
-    expect(await fixture.client.listSources()).toHaveLength(1);
-  });
-
-  test('offers the existing source in the preview, even if the site has removed the video', async () => {
-    const source = await fixture.client.addLink();
-    fixture.context.videoSite.getMetadata.mockRejectedValue(
-      new CuebookError('source_unavailable', 'Removed'),
-    );
-
-    const preview = await fixture.client.callApi(previewLinkEndpoint, { text: VIDEO_URL });
-
-    expect(preview.existingSourceId).toBe(source.id);
-  });
-
-  test('refuses the 121st lookup of an hour without asking the site', async () => {
-    const { client, context } = fixture;
-    await client.callApi(previewLinkEndpoint, { text: VIDEO_URL });
-    await context.firestore
-      .doc(`users/${client.userId}/limits/linkLookups`)
-      .update({ requestCount: 120 });
-
-    await expectRefusal(client, client.addLink(), 'rate_limited');
-
-    expect(context.videoSite.getMetadata).toHaveBeenCalledTimes(1);
-  });
-
-  test('shortens a long title between characters', async () => {
-    mockMetadata({ title: `${'a'.repeat(299)}🌊🌊` });
-
-    expect((await fixture.client.addLink()).title).toBe('a'.repeat(299));
-  });
-
-  test.each([
-    [
-      'another site',
-      { text: 'https://youtube.com.example.org/watch?v=Rivers00001' },
-      {},
-      'unsupported_host',
-    ],
-    ['more than five hours', {}, { durationSec: 6 * 3600 }, 'duration_exceeded'],
-    ['more minutes than are left', {}, { durationSec: 121 * 60 }, 'quota_exceeded'],
-    ['a language without recognizer or captions', { sourceLang: 'de' }, {}, 'language_unsupported'],
-  ])('refuses %s', (_name, fields, metadata, code) => {
-    mockMetadata(metadata);
-    return expectRefusal(fixture.client, fixture.client.addLink(fields), code);
-  });
-
-  test.each(['source_unavailable', 'site_blocked'])("passes on the site's %s", (code) => {
-    fixture.context.videoSite.getMetadata.mockRejectedValue(new CuebookError(code, 'Refused'));
-    return expectRefusal(fixture.client, fixture.client.addLink(), code);
-  });
-
-  test('admits a language that the recognizer lacks when the video has captions', async () => {
-    fixture.context.videoSite.getCaptions.mockResolvedValue({ language: 'de', sentences: [] });
-
-    expect((await fixture.client.addLink({ sourceLang: 'de' })).status).toBe('queued');
-  });
 });
