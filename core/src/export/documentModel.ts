@@ -24,7 +24,6 @@ export interface Heading {
   type: 'heading';
   /** 1 for a part of the document, 2 for a chapter or a list of the summary. */
   level: 1 | 2;
-  startsPage: boolean;
   runs: TextRun[];
 }
 

@@ -132,11 +132,8 @@ function readBlocks(element: Element): Block[] {
   }
   switch (element.name) {
     case 'h2':
-    case 'h3': {
-      const level = element.name === 'h2' ? 1 : 2;
-      const startsPage = hasClass(element, 'new-page');
-      return [{ type: 'heading', level, startsPage, runs: readRuns(element) }];
-    }
+    case 'h3':
+      return [{ type: 'heading', level: element.name === 'h2' ? 1 : 2, runs: readRuns(element) }];
     case 'p': {
       const role = (['metadata', 'footer'] as const).find((name) => hasClass(element, name));
       return [{ type: role ?? 'paragraph', runs: readRuns(element) }];

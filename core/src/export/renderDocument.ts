@@ -92,11 +92,8 @@ function renderSections(input: ExportInput, getImageSource: GetImageSource): (Ht
     options.parts.includes('outline') ? renderOutline(input) : null,
   ];
 
-  const hasOriginal = options.parts.includes('transcript');
-  if (segments.length > 0 && (hasOriginal || translation)) {
-    const pageBreak = noteSections.some(Boolean) && markup` class="new-page"`;
-    const heading = markup`<h2${pageBreak}>${hasOriginal ? 'Transcript' : 'Translation'}</h2>\n`;
-    return [...noteSections, heading, renderTranscript(input, segments, getImageSource)];
+  if (segments.length > 0 && (options.parts.includes('transcript') || translation)) {
+    return [...noteSections, renderTranscript(input, segments, getImageSource)];
   }
 
   const figures = listIncludedFrames(input).map((frame) =>

@@ -31,7 +31,7 @@ export function renderFigure(
 }
 
 /** WebKit ignores `break-after: avoid`, so a heading shares a box with the element after it. */
-export function renderUnderHeading(heading: Html | null, elements: readonly Html[]): Html {
+export function renderUnderHeading(heading: Html, elements: readonly Html[]): Html {
   const [firstElement, ...otherElements] = elements;
   return markup`<div class="unbroken">${heading}${firstElement}</div>\n${joinHtml(otherElements, '\n')}\n`;
 }

@@ -61,12 +61,13 @@ export function renderTranscript(
   const frames = listIncludedFrames(input);
   const speakers = listLabeledSpeakers(input);
   const highlightedIds = new Set(input.bookmarks.map(({ segmentId }) => segmentId));
+  const hasOriginal = options.parts.includes('transcript');
   const targetLanguage = source.targetLang ?? source.sourceLang;
 
   function renderPassages(paragraph: Paragraph): Html {
     const renderText = (segment: Segment, text: string): Html | string =>
       highlightedIds.has(segment.id) ? markup`<mark>${text}</mark>` : text;
-    if (!options.parts.includes('transcript')) {
+    if (!hasOriginal) {
       // A segment that still lacks its translation stays in the original, so nothing is omitted.
       const texts = paragraph.segments.map((item) =>
         renderText(item, item.translatedText ?? item.text),
@@ -102,12 +103,14 @@ export function renderTranscript(
     ];
   }
 
+  const heading = markup`<h2>${hasOriginal ? 'Transcript' : 'Translation'}</h2>`;
   const chapters = layOutTranscript(segments, content.notes?.sections ?? [], frames).map(
-    ({ section, scenes }) =>
-      renderUnderHeading(
-        section && markup`<h3>${section.title} ${renderTimestamp(source, section.startMs)}</h3>`,
-        scenes.flatMap(renderScene),
-      ),
+    ({ section, scenes }, index) => {
+      const chapterHeading =
+        section && markup`<h3>${section.title} ${renderTimestamp(source, section.startMs)}</h3>`;
+      const headings = markup`${index === 0 && heading}${chapterHeading}`;
+      return renderUnderHeading(headings, scenes.flatMap(renderScene));
+    },
   );
   return markup`${chapters}`;
 }

@@ -79,7 +79,6 @@ h3 + .scene { padding-top: 0.2rem; border-top: 0; }
 @media print {
   html { font-size: 10pt; }
   body { max-width: none; padding: 0; }
-  .new-page { break-before: page; margin-top: 0; }
 }
 `,
 };

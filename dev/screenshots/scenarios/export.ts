@@ -67,7 +67,7 @@ async function stubResponse(page: Page, path: string, body: object): Promise<voi
   );
 }
 
-async function captureNotion(preview: Preview, sourceId: string): Promise<void> {
+async function captureNotion(preview: Preview): Promise<void> {
   const { page, capture, captureNarrow, setOnline, navigate, goBack } = preview;
   await pressButton(page, 'Send to Notion');
   await page.getByRole('heading', { name: 'Your notes, in Notion' }).waitFor();
@@ -114,15 +114,35 @@ async function captureNotion(preview: Preview, sourceId: string): Promise<void> 
   await pressButton(page, /^Disconnect$/);
   await page.getByRole('heading', { name: 'Your notes, in Notion' }).waitFor();
   await goBack();
+}
 
-  await stubResponse(page, '/notion/connection', {
-    state: 'revoked',
-    workspaceName: null,
-    parentPage: null,
-  });
-  await navigate(`/notion?sourceId=${sourceId}`);
-  await page.getByRole('button', { name: 'Reconnect' }).waitFor();
-  await capture('notion-revoked');
+async function captureConnectionProblems({
+  page,
+  capture,
+  navigate,
+  goBack,
+}: Preview): Promise<void> {
+  await page.route('**/notion/connection', (route) => route.abort());
+  await navigate('/notion');
+  await capture('notion-loading');
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await capture('notion-error');
+  await goBack();
+
+  for (const [state, title] of Object.entries({
+    revoked: 'Reconnect to Notion',
+    unavailable: "Notion isn't available",
+  })) {
+    await stubResponse(page, '/notion/connection', {
+      state,
+      workspaceName: null,
+      parentPage: null,
+    });
+    await navigate('/notion');
+    await page.getByRole('heading', { name: title }).waitFor();
+    await capture(`notion-${state}`);
+    await goBack();
+  }
 }
 
 export async function captureScreens(context: ScenarioContext): Promise<void> {
@@ -163,5 +183,6 @@ export async function captureScreens(context: ScenarioContext): Promise<void> {
   await firestore.doc(getUserPath(userId)).update({ plan: 'pro' });
   await captureFileExport(preview);
   await captureObsidian(preview);
-  await captureNotion(preview, sourceId);
+  await captureNotion(preview);
+  await captureConnectionProblems(await context.openPreview(account));
 }

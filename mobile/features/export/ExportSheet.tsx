@@ -46,7 +46,7 @@ function useAvailability({ sources }: ExportSubject, format: ExportFormat): Avai
 
 function getOfflineMessage(availability: Availability, formatLabel: string): string {
   if (availability === 'earlier') return `You can share the ${formatLabel} file you last exported.`;
-  if (availability === 'none') return `${formatLabel} needs a connection. PDF and Markdown don't.`;
+  if (availability === 'none') return `${formatLabel} needs a connection, but PDF works.`;
   return 'PDF, Markdown and Obsidian still work.';
 }
 

@@ -192,7 +192,6 @@ export function createWordElements(blocks: readonly Block[], layout: WordLayout)
         return [
           createParagraph(language, {
             heading: block.level === 1 ? HeadingLevel.HEADING_1 : HeadingLevel.HEADING_2,
-            pageBreakBefore: block.startsPage,
             children: createWordRuns(block.runs, language),
           }),
         ];
