@@ -32,8 +32,8 @@ function getCharacterStyle(run: DocumentRun): string | undefined {
 
 /** In a right-to-left paragraph, the final punctuation of a Latin sentence would move to its start. */
 function isolateLatinText(text: string, language: SpokenLanguage): string {
-  const isLatinSentence = /[a-z][.!?]$/i.test(text) && !ARABIC_LETTER.test(text);
-  return isLatinSentence && getTextDirection(language) === 'rtl' ? text + LEFT_TO_RIGHT_MARK : text;
+  if (getTextDirection(language) === 'ltr' || ARABIC_LETTER.test(text)) return text;
+  return text.replace(/[a-z][.!?](?=\s*$)/i, `$&${LEFT_TO_RIGHT_MARK}`);
 }
 
 function createLineRuns(run: DocumentRun, language: SpokenLanguage): TextRun[] {
