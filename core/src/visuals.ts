@@ -21,4 +21,3 @@ export const visualFrameSchema = z.object({
 export type VisualFrame = z.infer<typeof visualFrameSchema>;
 
 export const visualsSchema = z.object({ frames: z.array(visualFrameSchema) });
-export type Visuals = z.infer<typeof visualsSchema>;

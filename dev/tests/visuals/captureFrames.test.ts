@@ -121,6 +121,23 @@ describe('detectScenes keeps one fully built frame per slide', () => {
   });
 });
 
+describe('detectScenes with a key frame inside a cross-fade', () => {
+  it('keeps the build step that precedes the fade', async () => {
+    const slide = { title: 'Leaves', bullets: ['Chlorophyll absorbs blue', 'Stomata admit air'] };
+    const fullSlide = drawBulletSlide(slide, 2);
+    const blend = fullSlide.replace('</svg>', `<g opacity="0.5">${drawCalvinCycle()}</g></svg>`);
+    await encodeSlides('steps', [drawBulletSlide(slide, 1), fullSlide, blend, drawCalvinCycle()]);
+    // Leaves one frame of the blend, at eight seconds, and makes it the second key frame.
+    await runFfmpeg(
+      '-i steps.mp4 -vf select=lte(t\\,8)+gte(t\\,12),setpts=N/2/TB -g 16 -sc_threshold 0 fade.mp4',
+    );
+
+    const [scene] = await detectScenes(await probeVideoStream(getInput('fade.mp4', 12.5)));
+
+    expect(scene.view).toMatchObject({ startMs: 4000, endMs: 8000 });
+  });
+});
+
 describe('detectScenes without time', () => {
   it('still finds the slides that key frames show', async () => {
     const slides = await generateLecture('hurried.mp4', {

@@ -118,7 +118,7 @@ function decodeFromKeyFrame(
 }
 
 /** Samples are a multiple of this apart. */
-export const SAMPLE_STEP_MS = 500;
+const SAMPLE_STEP_MS = 500;
 /** Bounds memory when key frames are more than five minutes apart. */
 const MAX_SAMPLES_PER_GAP = 600;
 

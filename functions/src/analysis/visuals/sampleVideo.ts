@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@cuebook/core/time';
 import pLimit from 'p-limit';
 import type { Grid } from './cellGrid';
-import { containsContent, getSharedEdgeShare, isBlank } from './compareFrames';
+import { containsContent, getSharedEdgeShare, isBlank, isUnchanged } from './compareFrames';
 import { decodeGap, decodeKeyFrames, DECODER_CONCURRENCY, getSampleSize } from './decodeFrames';
 import { createMotionModel } from './motionMask';
 import { hasPlainBackground } from './plainBackground';
@@ -57,6 +57,11 @@ function mayHideSlideChange({ start, end, endMs }: Gap, mask: Grid): boolean {
   );
 }
 
+/** A key frame within a cross-fade shows two slides, so the gap before it passes for a build step. */
+function startsInTransition([first, second]: FrameSample[], mask: Grid): boolean {
+  return first !== undefined && second !== undefined && !isUnchanged(first, second, mask);
+}
+
 /**
  * Yields the key frames, and two samples a second between those where the slide may change.
  * Whenever it falls behind a pace that ends within `timeBudgetMs`, it yields key frames only.
@@ -74,17 +79,26 @@ export async function* sampleVideo(
     return performance.now() - startedAtMs < timeBudgetMs * budgetShare;
   }
 
-  async function sampleGap(gap: Gap): Promise<FrameSample[]> {
-    const shouldDecode =
-      isOnSchedule(gap.start.timeMs) && mayHideSlideChange(gap, motionModel.getMask());
-    if (!shouldDecode) return [gap.start];
+  async function sampleGap(gap: Gap, shouldDecode: boolean): Promise<FrameSample[]> {
+    if (!shouldDecode || !isOnSchedule(gap.start.timeMs)) return [gap.start];
     const samples = [gap.start, ...(await decodeGap(video, gap.start.timeMs, gap.endMs))];
     motionModel.addSamples(samples);
     return samples;
   }
 
   for await (const gaps of readGapBatches(video)) {
-    const samples = (await limit.map(gaps, sampleGap)).flat();
-    yield { samples, endMs: gaps.at(-1)?.endMs ?? 0, mask: motionModel.getMask() };
+    const firstPass = await limit.map(gaps, (gap) =>
+      sampleGap(gap, mayHideSlideChange(gap, motionModel.getMask())),
+    );
+    const secondPass = await limit.map(gaps, (gap, index) => {
+      const samples = firstPass[index] ?? [];
+      if (samples.length > 1) return samples;
+      return sampleGap(gap, startsInTransition(firstPass[index + 1] ?? [], motionModel.getMask()));
+    });
+    yield {
+      samples: secondPass.flat(),
+      endMs: gaps.at(-1)?.endMs ?? 0,
+      mask: motionModel.getMask(),
+    };
   }
 }
