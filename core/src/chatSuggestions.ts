@@ -23,7 +23,7 @@ export function suggestSourceQuestions(notes: Notes): string[] {
   ];
 }
 
-/** Opening questions for a chat about several sources, given newest first. Notes can be missing. */
+/** Opening questions for a chat about several sources, given newest first. */
 export function suggestLibraryQuestions(
   sources: { title: string; notes: Notes | null }[],
 ): string[] {

@@ -51,12 +51,19 @@ export function isSpeechKind(kind: EntryKind): boolean {
   return kind === 'transcript' || kind === 'translation';
 }
 
-function buildSummaryEntries({ summary, sections }: Notes): SearchEntry[] {
+function buildSummaryEntries(
+  { summary, sections }: Notes,
+  speakerNames: Map<string | null, string>,
+): SearchEntry[] {
+  const actionItems = summary.actionItems.map(({ text, startMs, ownerSpeakerId, dueText }) => ({
+    text: [text, speakerNames.get(ownerSpeakerId), dueText].filter(Boolean).join(' · '),
+    startMs,
+  }));
   const linesByLabel = {
     [SUMMARY_LABELS.overview]: [{ text: summary.overview, startMs: 0 }],
     [SUMMARY_LABELS.keyPoint]: summary.keyPoints,
     [SUMMARY_LABELS.insight]: summary.insights,
-    [SUMMARY_LABELS.actionItem]: summary.actionItems,
+    [SUMMARY_LABELS.actionItem]: actionItems,
     [SUMMARY_LABELS.chapter]: sections.map(({ title, startMs }) => ({ text: title, startMs })),
   };
   return Object.entries(linesByLabel).flatMap(([label, lines]) =>
@@ -89,7 +96,7 @@ export function buildSearchDocument(
       startMs: timeMs,
       thumbnailKey,
     })),
-    ...(content.notes ? buildSummaryEntries(content.notes) : []),
+    ...(content.notes ? buildSummaryEntries(content.notes, speakerNames) : []),
     ...bookmarks.map(({ note, startMs }): SearchEntry => ({
       kind: 'bookmark',
       text: note,

@@ -127,6 +127,22 @@ describe('extractive answers', () => {
     expect(await answerQuestion('What about volcanoes?', { history })).toEqual([]);
   });
 
+  it("keeps a pronoun's subject when another source has the question's other words", async () => {
+    const documents = [
+      lecture,
+      createDocument('post', ['Who grabs the mail? Tom grabs it, he always grabs it.']),
+    ];
+    const history = [{ question: 'What is rubisco?', answer: '' }];
+    const paragraphs = await answerQuestion('What does it grab?', { documents, history });
+    expect(paragraphs.map(({ sourceId }) => sourceId)).toEqual(['lecture']);
+  });
+
+  it('takes "did they say" for a new subject', async () => {
+    const history = [{ question: 'What is rubisco?', answer: '' }];
+    const paragraphs = await answerQuestion('What did they say about pricing?', { history });
+    expect(paragraphs.map(({ sourceId }) => sourceId)).toEqual(['meeting']);
+  });
+
   it('keeps the subject for "Tell me more"', async () => {
     const history = [{ question: 'What is rubisco?', answer: '' }];
     expect((await answerQuestion('Tell me more', { history }))[0].text).toContain('Rubisco');

@@ -7,7 +7,7 @@ import { chatModule } from '@cuebook/functions/modules/chat/module';
 import { removeSourceFromChats } from '@cuebook/functions/modules/chat/removeSourceFromChats';
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { seedIndexedSource } from '../support/indexedSource';
+import { buildNotes, saveIndexedSource, seedIndexedSource } from '../support/indexedSource';
 import { startTestServer } from '../support/testServer';
 
 const PLANT_TEXTS = ['Welcome to botany.', 'Chlorophyll absorbs blue light most strongly.'];
@@ -121,6 +121,32 @@ describe('answers', () => {
     await addSource(['My train is slow, slow, slow.']);
     await askQuestion('What is rubisco?');
     expect((await askQuestion('Is it slow?')).text.split('\n')[0]).toContain('Rubisco is slow');
+  });
+
+  it('quotes another moment when asked for more', async () => {
+    await addSource([
+      'Rubisco is an enzyme.',
+      'Who found it?',
+      'Nobody knows who did?',
+      'Most leaves are full of rubisco.',
+    ]);
+    const first = await askQuestion('What is rubisco?');
+    const second = await askQuestion('Tell me more');
+    expect([first, second].map(({ citations }) => citations[0].startMs)).toEqual([0, 18_000]);
+  });
+
+  it('suggests a question about the next chapter', async () => {
+    plants.content.notes = buildNotes(plants, {
+      chapters: [
+        ['Welcome', 0],
+        ['Pigments', 6000],
+        ['Sugar', 9000],
+      ],
+    });
+    await saveIndexedSource(server.context, plants);
+    expect((await askQuestion('What does chlorophyll absorb?')).followUps).toEqual([
+      'Tell me about “Sugar”',
+    ]);
   });
 
   it('gives the same answer again when no other passage has one', async () => {

@@ -15,7 +15,9 @@ const MAX_QUOTE_COUNT = 3;
 /** One of the best passages must reach this relevance, or the question is declined. */
 const MIN_ANSWER_RELEVANCE = 0.5;
 /** A further passage about the same subject can have fewer of its words. */
-const MIN_DISCUSSION_RELEVANCE = 0.2;
+const MIN_ADDED_RELEVANCE = 0.2;
+/** Leaves out a remark such as "Let's talk about coffee." */
+const MIN_ADDED_WORD_COUNT = 6;
 /** A further quote about one fact needs this share of the first quote's term weight. */
 const MIN_FACT_WEIGHT_RATIO = 0.8;
 const UNNAMED_SPEAKER_PATTERN = /^Speaker \d+$/;
@@ -36,21 +38,28 @@ function weighQuote({ passage, sentences }: Quote): number {
   );
 }
 
+function isOnSubject(quote: Quote): boolean {
+  return (
+    weighQuote(quote) > 0 || quote.passage.namedSpeakers.includes(quote.sentences[0]?.label ?? '')
+  );
+}
+
 function selectQuotes({ intent, passages }: Retrieval): Quote[] {
-  const quotes = passages.map((passage) => ({ passage, sentences: selectQuote(passage) }));
+  const quotes = passages
+    .map((passage) => ({ passage, sentences: selectQuote(passage) }))
+    .filter(isOnSubject);
   const bestQuote = quotes
     .slice(0, MAX_QUOTE_COUNT)
     .find(({ passage }) => passage.relevance >= MIN_ANSWER_RELEVANCE);
   if (!bestQuote) return [];
-  const isWorthQuoting = (quote: Quote): boolean => {
-    const { passage, sentences } = quote;
-    if (passage.relevance < MIN_DISCUSSION_RELEVANCE) return false;
-    if (intent === 'fact')
-      return weighQuote(quote) >= MIN_FACT_WEIGHT_RATIO * weighQuote(bestQuote);
-    return weighQuote(quote) > 0 || passage.namedSpeakers.includes(sentences[0]?.label ?? '');
-  };
-  const selectedQuotes = quotes.filter(isWorthQuoting).slice(0, MAX_QUOTE_COUNT);
-  return selectedQuotes.length > 0 ? selectedQuotes : [bestQuote];
+  const minWeight = intent === 'fact' ? MIN_FACT_WEIGHT_RATIO * weighQuote(bestQuote) : 0;
+  const isWorthAdding = (quote: Quote): boolean =>
+    quote.passage.relevance >= MIN_ADDED_RELEVANCE &&
+    weighQuote(quote) >= minWeight &&
+    quote.sentences.some(({ wordCount }) => wordCount >= MIN_ADDED_WORD_COUNT);
+  return quotes
+    .filter((quote) => quote === bestQuote || isWorthAdding(quote))
+    .slice(0, MAX_QUOTE_COUNT);
 }
 
 /** `**` in a source's text would switch bold on. */
@@ -110,7 +119,10 @@ function quoteNotes(passage: Passage): AnswerParagraph[] {
 export function createExtractiveAnswerGenerator(): AnswerGenerator {
   return {
     async resolveQuestion({ question, history }) {
-      return resolveFollowUp([...history.map((exchange) => exchange.question), question]);
+      return resolveFollowUp(
+        question,
+        history.map((exchange) => exchange.question),
+      );
     },
 
     async *generateAnswer(_conversation, retrieval) {

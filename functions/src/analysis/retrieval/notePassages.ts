@@ -7,7 +7,10 @@ import { findTermIndexes } from './tracks';
 const MAX_LINE_COUNT = 10;
 
 /** The subject words of a request for notes that are left to name a source, if any. */
-export function getNamingTerms({ terms, notesRequest }: Question): QuestionTerm[] {
+export function getNamingTerms({
+  terms,
+  notesRequest,
+}: Pick<Question, 'terms' | 'notesRequest'>): QuestionTerm[] {
   return terms.filter((term) => isSubjectTerm(term) && !notesRequest?.words.includes(term.word));
 }
 

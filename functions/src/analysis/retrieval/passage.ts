@@ -7,7 +7,7 @@ export interface PassageSentence {
   wordCount: number;
   /** The speaker's name, or the kind of a line of the notes. */
   label?: string;
-  /** True when it states what a term of the question is: "Rubisco is the enzyme that…". */
+  /** True when the question asks what a term is and the text says so: "Rubisco is the enzyme that…". */
   isDefinition?: boolean;
   /** True when a term is among its first words, where it is usually the grammatical subject. */
   startsWithTerm?: boolean;

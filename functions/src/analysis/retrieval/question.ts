@@ -9,7 +9,13 @@ import { stemWord } from '@cuebook/core/search/stemming';
 import { isStopWord } from '@cuebook/core/search/stopWords';
 import { isUnspacedWord, tokenizeText, type Token } from '@cuebook/core/search/tokenizer';
 import { getEnglishSpecificity } from '../text/wordSpecificity';
-import { findNotesRequest, isOpenEnded, isRequestWord, type NotesRequest } from './requestWords';
+import {
+  asksForDefinition,
+  findNotesRequest,
+  isOpenEnded,
+  isRequestWord,
+  type NotesRequest,
+} from './requestWords';
 
 export interface QuestionText {
   text: string;
@@ -35,6 +41,7 @@ export interface Question {
   terms: QuestionTerm[];
   /** True when it asks what was said about a subject, which takes several passages, not for one fact. */
   isOpenEnded: boolean;
+  asksForDefinition: boolean;
   /** Set when the question asks for a summary or another part of the notes. */
   notesRequest: NotesRequest | null;
 }
@@ -42,6 +49,7 @@ export interface Question {
 /** A closing clause that only locates the question, as in "… when discussing the budget". */
 const LOCATING_CLAUSE_PATTERN =
   /.\b(?:when|while) (?:\w+ (?:were |was )?)?(?:discuss|talk|present)/i;
+const GREETING_PATTERN = /^(?:hello|hey|hi|thanks?)$/;
 const LOCATING_TERM_WEIGHT = 0.6;
 const RELATED_TERM_WEIGHT = 0.45;
 /** For languages without a frequency list. */
@@ -56,6 +64,7 @@ function isContentWord(
   const token = tokens[index];
   // The single character that ends an unspaced run is already part of the bigram before it.
   if (!token || token.end === tokens[index - 1]?.end) return false;
+  if (GREETING_PATTERN.test(token.word)) return false;
   return !isStopWord(token.word, language) || isAbbreviation(text, token);
 }
 
@@ -103,6 +112,7 @@ export function parseQuestion(
     language,
     tokens,
     isOpenEnded: isOpenEnded(text),
+    asksForDefinition: asksForDefinition(text),
     notesRequest,
     terms: distinctTerms.slice(0, MAX_QUERY_WORD_COUNT),
   };

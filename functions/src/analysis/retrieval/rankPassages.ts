@@ -41,30 +41,32 @@ function selectWindows(windows: ScoredWindow[], count: number): ScoredWindow[] {
   return [best, ...selectWindows(remainingWindows, count - 1)];
 }
 
-/** The `count` best passages of `documents` that do not overlap and hold none of `excludedMoments`. */
+/** The `count` best passages of `documents` that do not overlap. What is said at `excludedMoments` does not count. */
 export function rankPassages(
   question: Question,
   documents: SearchDocument[],
   count: number,
   excludedMoments: Moment[] = [],
 ): Passage[] {
-  const sources = documents.map((document) => analyzeSource(document, question));
-  const windows = scoreWindows(question, sources).filter(({ source, window }) =>
-    excludedMoments.every(
-      ({ sourceId, startMs }) =>
-        sourceId !== source.document.sourceId ||
-        window.sentences.every((sentence) => sentence.startMs !== startMs),
-    ),
+  const sources = documents.map((document) => {
+    const ownMoments = excludedMoments.filter(({ sourceId }) => sourceId === document.sourceId);
+    return analyzeSource(
+      document,
+      question,
+      ownMoments.map(({ startMs }) => startMs),
+    );
+  });
+  return selectWindows(scoreWindows(question, sources), count).map(
+    ({ source, track, window, counts, termWeights }) => ({
+      sourceId: source.document.sourceId,
+      sourceTitle: source.document.title,
+      language: source.document.languages.at(track.kind === 'translation' ? -1 : 0) ?? 'auto',
+      kind: track.kind,
+      sentences: window.sentences,
+      namedSpeakers: source.namedSpeakers,
+      missingWords: findMissingWords(question, source),
+      termWeights,
+      relevance: estimateRelevance(question, source, window, counts),
+    }),
   );
-  return selectWindows(windows, count).map(({ source, track, window, counts, termWeights }) => ({
-    sourceId: source.document.sourceId,
-    sourceTitle: source.document.title,
-    language: source.document.languages.at(track.kind === 'translation' ? -1 : 0) ?? 'auto',
-    kind: track.kind,
-    sentences: window.sentences,
-    namedSpeakers: source.namedSpeakers,
-    missingWords: findMissingWords(question, source),
-    termWeights,
-    relevance: estimateRelevance(question, source, window, counts),
-  }));
 }

@@ -17,7 +17,7 @@ const REQUEST_STEMS = createStemSet(
 /** These name the recording or its participants when a determiner precedes them: "the group". */
 const RECORDING_STEMS = createStemSet(
   `audio collection content conversation episode group guest host interview lecture lecturer
-  library meeting note podcast presenter recording source speaker team video`,
+  library meeting note podcast presenter recording slide source speaker team video`,
 );
 const DETERMINERS = new Set(['the', 'this', 'these', 'that', 'my', 'our', 'whole']);
 
@@ -30,10 +30,17 @@ export function isRequestWord(tokens: Token[], index: number): boolean {
 }
 
 const OPEN_ENDED_PATTERN =
-  /\b(?:about|agree|conclu|deci[ds]|describe|disagree|discuss|elaborate|explain|opinion|present|propos|recommend|respon[ds]|said|say|suggest|summar|talk|think)/i;
+  /\b(?:about\W+\w|agree|conclu|deci[ds]|describe|disagree|discuss|elaborate|explain|opinion|present|propos|recommend|respon[ds]|said|say|suggest|summar|talk|think)/i;
 
 export function isOpenEnded(text: string): boolean {
   return OPEN_ENDED_PATTERN.test(text);
+}
+
+export function asksForDefinition(text: string): boolean {
+  if (/^(?:tell me about|explain|define) /i.test(text)) return true;
+  return (
+    !isOpenEnded(text) && /^(?:what|who)(?: is| are|['’]s) |\b(?:mean|defined)\W*$/i.test(text)
+  );
 }
 
 export interface NotesRequest {
@@ -74,7 +81,7 @@ const NOTES_PATTERNS: [RegExp, string[]][] = [
 
 /** Words about the form or the extent of a summary, as in "a short recap of everything I added". */
 const SUMMARY_MODIFIERS =
-  'added brief bullet entire everything few five latest lecture list meeting one points podcast quick recent recently sentence sentences short three top two video whole words write';
+  'added brief bullet class entire episode everything few five interview latest lecture list meeting one points podcast quick recent recently recording sentence sentences short three top two video whole words write';
 
 export function findNotesRequest(text: string): NotesRequest | null {
   const foldedText = foldText(text);

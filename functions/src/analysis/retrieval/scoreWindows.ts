@@ -24,7 +24,7 @@ const DISCUSSION_WEIGHTS = {
   speakerSentence: 2.5,
   phrase: 1,
   subject: 0,
-  definition: 0,
+  definition: 4,
 };
 /** A fact is stated in one sentence, so its surroundings count for less. */
 const FACT_WEIGHTS = {
@@ -35,11 +35,10 @@ const FACT_WEIGHTS = {
   phrase: 5,
   subject: 1.5,
 };
-const DEFINITION_WEIGHTS = { ...FACT_WEIGHTS, definition: 4 };
 type FeatureWeights = typeof DISCUSSION_WEIGHTS;
 
-const DEFINITION_QUESTION_PATTERN =
-  /^(?:(?:what|who)(?: is| are|['’]s)|define) |\b(?:mean|defined)\W*$/i;
+/** Added to slides when the question mentions them. */
+const SLIDE_BONUS = 4;
 /** A short source changes its subject sooner, so the nearby range is at most a share of it. */
 const MAX_NEARBY_WORD_COUNT = 300;
 const MAX_NEARBY_SHARE = 0.07;
@@ -56,11 +55,6 @@ export interface ScoredWindow {
   counts: WindowCounts[];
   termWeights: number[];
   score: number;
-}
-
-function getFeatureWeights({ text, isOpenEnded }: Question): FeatureWeights {
-  if (isOpenEnded) return DISCUSSION_WEIGHTS;
-  return DEFINITION_QUESTION_PATTERN.test(text) ? DEFINITION_WEIGHTS : FACT_WEIGHTS;
 }
 
 function weighTerms(question: Question, sources: SourceAnalysis[]): number[] {
@@ -156,7 +150,8 @@ function scoreSource(
 
 /** Every window of `sources` that has or follows a term of the question, or has a named speaker. */
 export function scoreWindows(question: Question, sources: SourceAnalysis[]): ScoredWindow[] {
-  const weights = getFeatureWeights(question);
+  const weights =
+    question.isOpenEnded && !question.asksForDefinition ? DISCUSSION_WEIGHTS : FACT_WEIGHTS;
   const rawScopeWeights = weighTerms(question, sources);
   const weightSum = sumScopeWeights(rawScopeWeights, sources);
   const scopeWeights = rawScopeWeights.map((weight) => weight / weightSum);
@@ -169,6 +164,8 @@ export function scoreWindows(question: Question, sources: SourceAnalysis[]): Sco
       return (scopeWeight + Math.min(scopeWeight, sourceWeight / weightSum)) / 2;
     });
     return source.tracks.flatMap((track) => {
+      const trackScore =
+        track.kind === 'slide' && /\bslides?\b/i.test(question.text) ? SLIDE_BONUS : 0;
       const nearbyWordCount = Math.min(MAX_NEARBY_WORD_COUNT, MAX_NEARBY_SHARE * countWords(track));
       return splitIntoWindows(track).flatMap((window) => {
         const counts = track.offsetsByTerm.map((offsets) =>
@@ -177,7 +174,9 @@ export function scoreWindows(question: Question, sources: SourceAnalysis[]): Sco
         const hasTerm = counts.some(({ passage, preceding }) => passage + preceding > 0);
         if (!hasTerm && measureSpeakerShare(window, source.namedSpeakers) === 0) return [];
         const candidate = { source, track, window, counts, termWeights };
-        return [{ ...candidate, score: sourceScore + scoreWindow(candidate, weights) }];
+        return [
+          { ...candidate, score: sourceScore + trackScore + scoreWindow(candidate, weights) },
+        ];
       });
     });
   });

@@ -9,9 +9,13 @@ import {
   locateTerms,
   MAX_PASSAGE_WORD_COUNT,
   type Track,
+  type TrackSentence,
 } from './tracks';
 
-export interface TermStatistics {
+/** About the time that it takes to say a quote. */
+const QUOTE_DURATION_MS = 10_000;
+
+interface TermStatistics {
   occurrenceCount: number;
   /** The number of passage-sized blocks that have the term. */
   blockCount: number;
@@ -38,12 +42,24 @@ export function saturateCount(count: number, halfCount: number): number {
   return count / (count + halfCount);
 }
 
-export function analyzeSource(document: SearchDocument, question: Question): SourceAnalysis {
+/** The terms of the sentences at `excludedTimesMs` are ignored, so that other sentences are found. */
+export function analyzeSource(
+  document: SearchDocument,
+  question: Question,
+  excludedTimesMs: number[],
+): SourceAnalysis {
   const clauses = createClauseMatchers(getQuestionClauses(question), document.languages);
-  const tracks = buildTracks(document, question, clauses).map((track) => ({
-    ...track,
-    offsetsByTerm: locateTerms(track, clauses.length),
-  }));
+  const isExcluded = ({ startMs }: TrackSentence): boolean =>
+    excludedTimesMs.some((timeMs) => startMs >= timeMs && startMs < timeMs + QUOTE_DURATION_MS);
+  const tracks = buildTracks(document, question, clauses).map(({ kind, sentences }) => {
+    const track = {
+      kind,
+      sentences: sentences.map((sentence) =>
+        isExcluded(sentence) ? { ...sentence, termIndexes: [], pairIndexes: [] } : sentence,
+      ),
+    };
+    return { ...track, offsetsByTerm: locateTerms(track, clauses.length) };
+  });
   const speakerNames = document.entries.flatMap(({ kind, label }) =>
     kind === 'transcript' && label ? [label] : [],
   );

@@ -87,10 +87,12 @@ function appendEntry(
       wordOffset: countWords(track),
       // Symbols between spaces count as words too.
       wordCount: Math.min(MAX_PASSAGE_WORD_COUNT, Math.max(words.length, text.split(/\s+/).length)),
-      isDefinition: termByWord.some(
-        (termIndex, index) =>
-          termIndex >= 0 && DEFINITION_PATTERN.test(words.slice(index + 1, index + 3).join(' ')),
-      ),
+      isDefinition:
+        question.asksForDefinition &&
+        termByWord.some(
+          (termIndex, index) =>
+            termIndex >= 0 && DEFINITION_PATTERN.test(words.slice(index + 1, index + 3).join(' ')),
+        ),
       startsWithTerm: termByWord.slice(0, SUBJECT_WORD_COUNT).some((termIndex) => termIndex >= 0),
       phraseShare: termIndexes.length > 0 ? measurePhraseShare(words, question) : 0,
       termIndexes,

@@ -48,7 +48,7 @@ function retrieveNotes(documents: SearchDocument[], labels: string[]): Retrieval
   };
 }
 
-/** Passages that hold one of `excludedMoments` are skipped, for a question that asks for more. */
+/** `excludedMoments` are those already cited, for a question that asks for more. */
 export async function retrievePassages(
   index: LibraryIndex,
   scope: SourceScope,
