@@ -1,12 +1,6 @@
 import type { Preview } from '../preview';
 import type { ScenarioContext } from '../scenario';
 
-function configureStore({ page }: Preview, fields: object): Promise<unknown> {
-  return page.evaluate(
-    `void Object.assign(cuebookPreview.services.storeBilling, ${JSON.stringify(fields)})`,
-  );
-}
-
 async function captureSettings(preview: Preview): Promise<void> {
   const { page } = preview;
   await page.getByRole('tab', { name: 'Settings' }).click();
@@ -49,7 +43,9 @@ async function capturePaywall(preview: Preview): Promise<void> {
     ['failed', "didn't go through"],
     ['paid', 'Paid until'],
   ] as const) {
-    await configureStore(preview, { purchaseOutcome });
+    await page.evaluate(
+      `cuebookPreview.services.storeBilling.purchaseOutcome = '${purchaseOutcome}'`,
+    );
     await purchaseButton.click();
     await page.getByText(message).waitFor();
     await preview.capture(`paywall-${purchaseOutcome}`);
@@ -72,6 +68,22 @@ async function captureProAccount(preview: Preview): Promise<void> {
   await preview.captureNarrow('deleteAccount-confirmed');
 }
 
+async function captureStoreProblems(preview: Preview): Promise<void> {
+  const { page } = preview;
+  await page.getByText('Add your first video or recording').waitFor();
+  for (const [state, getPlans, element] of [
+    ['loading', 'new Promise(() => {})', page.getByRole('progressbar', { name: 'Loading' })],
+    ['error', "Promise.reject(new Error('Store timeout'))", page.getByText('load the prices')],
+    ['storeUnavailable', 'Promise.resolve([])', page.getByText("The store isn't available")],
+  ] as const) {
+    await page.evaluate(`void (cuebookPreview.services.storeBilling.getPlans = () => ${getPlans})`);
+    await preview.navigate('/paywall?reason=pro_required&feature=word');
+    await element.waitFor();
+    await preview.capture(`paywall-${state}`);
+    await preview.goBack();
+  }
+}
+
 export async function captureScreens({
   createAccount,
   openPreview,
@@ -87,9 +99,5 @@ export async function captureScreens({
   await capturePaywall(preview);
   await captureProAccount(preview);
 
-  const storelessPreview = await openPreview(await createAccount());
-  await configureStore(storelessPreview, { plans: [] });
-  await storelessPreview.navigate('/paywall?reason=pro_required&feature=word');
-  await storelessPreview.page.getByText("The store isn't available").waitFor();
-  await storelessPreview.capture('paywall-storeUnavailable');
+  await captureStoreProblems(await openPreview(await createAccount()));
 }

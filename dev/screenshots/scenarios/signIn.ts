@@ -8,7 +8,7 @@ export async function captureScreens({ openPreview }: ScenarioContext): Promise<
   await preview.capture('signIn-empty');
   await preview.captureNarrow('signIn-empty');
 
-  await page.getByLabel('Email address').fill(`maya.${randomUUID().slice(0, 4)}@example.com`);
+  await page.getByLabel('Email address').fill(`name.${randomUUID().slice(0, 4)}@example.com`);
   await page.route('**/sign-in/request-code', (route) => route.abort(), { times: 1 });
   await submitButton.click();
   await page.getByText("Can't reach sign-in, retry").waitFor();

@@ -106,6 +106,26 @@ describe('notifications', () => {
     expect(phone.services.notifications.requestCount).toBe(0);
   });
 
+  test('are requested at the first Add only', async () => {
+    const { notifications, microphone } = phone.services;
+    // After a first refusal, Android still allows the dialog.
+    notifications.answer = 'requestable';
+    await openScreen('/');
+    await screen.findByText('Add your first video or recording');
+    await phone.setOnline(false);
+
+    for (const recordingCount of [1, 2]) {
+      await pressButton('Record');
+      await screen.findByRole('button', { name: 'Stop' });
+      await act(() => microphone.capture(2000));
+      await pressButton('Stop');
+      await pressButton('Save and create notes');
+      await waitFor(() => expect(screen.getAllByText(/Uploads when/).length).toBe(recordingCount));
+    }
+
+    expect(notifications.requestCount).toBe(1);
+  });
+
   test('register the phone once they are permitted', async () => {
     await openScreen('/settings');
     await turnOnNotifications();

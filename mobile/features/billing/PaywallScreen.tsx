@@ -102,7 +102,7 @@ export function PaywallScreen({ cause }: { cause: PaywallCause }): ReactElement 
               <LegalNotice text="Renews automatically. Cancel any time." />
             </>
           ) : (
-            <Button label="Not now" variant="secondary" onPress={goBack} />
+            !plans.isLoading && <Button label="Not now" variant="secondary" onPress={goBack} />
           )}
         </>
       }

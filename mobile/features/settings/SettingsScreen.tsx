@@ -31,7 +31,7 @@ export function SettingsScreen(): ReactElement {
         contentContainerClassName="w-full max-w-[640px] gap-5 self-center px-4"
         contentContainerStyle={{ paddingBottom }}
       >
-        <OfflineBanner message="Changes are saved and sent when you reconnect." />
+        <OfflineBanner message="Changes are sent when you reconnect." />
         {user.isLoading && <SkeletonList rowCount={4} />}
         {user.error && (
           <InlineError message="We couldn't load your account." onRetry={user.retry} />

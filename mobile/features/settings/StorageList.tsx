@@ -6,8 +6,19 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { GroupedList } from '../../components/GroupedList';
 import { ListRow } from '../../components/ListRow';
 import { showToast } from '../../components/Toast';
+import type { Account } from '../../providers/account';
 import { useAccount } from '../../providers/AccountProvider';
 import { clearDownloads, getStorageUsage } from '../offline/downloads';
+import { getStoragePrefix } from '../offline/storageLayout';
+
+/** The total includes recordings and files that are not uploaded yet. */
+async function measureStorage(
+  account: Account,
+): Promise<{ totalBytes: number; downloadBytes: number }> {
+  const { notesBytes, downloadBytes } = await getStorageUsage(account);
+  const outboxBytes = await account.files.getSize(getStoragePrefix(account.userId, 'outbox'));
+  return { totalBytes: notesBytes + downloadBytes + (outboxBytes ?? 0), downloadBytes };
+}
 
 export function StorageList(): ReactElement {
   const account = useAccount();
@@ -15,7 +26,7 @@ export function StorageList(): ReactElement {
   // The tab stays mounted, so the sizes are read again whenever it regains focus.
   const { data: usage, refetch } = useQuery({
     queryKey: [account.userId, 'storageUsage'],
-    queryFn: () => getStorageUsage(account),
+    queryFn: () => measureStorage(account),
     subscribed: useIsFocused(),
   });
   const clearing = useMutation({
@@ -31,7 +42,7 @@ export function StorageList(): ReactElement {
         <ListRow
           icon="storage"
           label="Storage on this phone"
-          value={usage && formatFileSize(usage.notesBytes + usage.downloadBytes)}
+          value={usage && formatFileSize(usage.totalBytes)}
         />
         <ListRow
           icon="download"
