@@ -86,7 +86,7 @@ async function captureRefusedUpload({ page, capture, setOnline, goBack }: Previe
 /** Recovery measures ADTS, which phones record and browsers do not. */
 async function convertRecordingsToAdts(page: Page, { userId }: TestAccount): Promise<void> {
   const input = ['-i', (await getInterview()).mediaPath];
-  const { stdout } = await execa('ffmpeg', [...input, '-c', 'copy', '-f', 'adts', '-'], {
+  const { stdout } = await execa('ffmpeg', [...input, '-f', 'adts', '-'], {
     encoding: 'base64',
   });
   await page.evaluate(`(async ({ files }, directory) => {
