@@ -93,6 +93,14 @@ describe('summary', () => {
     expect(getSummaryText(notes)).not.toMatch(/hello|\b(?:um|uh|yeah)\b|the\./i);
   });
 
+  test('prefers an instruction to a noun phrase without a main verb', async () => {
+    const instruction = 'Remember that the final exam covers magma and lava.';
+    const { summary } = await generate(
+      buildTranscript(['Other volcanoes that have basalt, magma and lava.', instruction]),
+    );
+    expect(summary.overview).toBe(instruction);
+  });
+
   test('joins a sentence that spans segments and cites both', async () => {
     const { summary } = await generate(
       buildTranscript(['A caldera forms when the magma chamber', 'empties and collapses.']),

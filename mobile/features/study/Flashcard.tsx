@@ -74,7 +74,7 @@ function AnswerCover(): ReactElement {
   return (
     <View
       aria-hidden
-      className="min-h-24 grow items-center justify-center gap-2 rounded-card bg-background dark:bg-fill"
+      className="min-h-24 grow items-center justify-center gap-2 rounded-card bg-activeRow"
     >
       <Icon name="insight" size={26} color="textTertiary" />
       <Text variant="label" color="textTertiary">

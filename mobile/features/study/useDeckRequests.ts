@@ -63,7 +63,9 @@ export function useDeckRequests(
     if (request.error && missingIds.length + failedIds.length > 0)
       return getUserMessage(request.error);
     const isRetrying = request.isPending || failedIds.some((id) => queuedIds.includes(id));
-    return failedIds.length > 0 && !isRetrying ? 'Something went wrong while making cards.' : null;
+    return failedIds.length > 0 && !isRetrying
+      ? 'Something went wrong on our side. Please try again.'
+      : null;
   }
 
   const errorMessage = getErrorMessage();

@@ -6,7 +6,7 @@ import { countBySpeaker } from './speakerTurns';
 /** A sentence's form score is the product of the factors of its properties. */
 const FORM_FACTORS = {
   question: 0.3,
-  interruption: 0.5,
+  interruption: 0.3,
   courtesy: 0.3,
   emphasis: 1.3,
   minorSpeaker: 0.6,
@@ -36,15 +36,19 @@ const ENGLISH_DANGLING_END_PATTERN =
   /\b(?:the|a|an|and|or|but|so|of|because|if|which|is|are|your|our|their|we|I|like|than|very)\W*$/i;
 /** Words that refer to the speaker, the room or the screen instead of the subject. */
 const ENGLISH_DEIXIS_PATTERN =
-  /\b(?:I|me|my|here|this|these|guys?|stuff|things?|something|whatever|maybe|probably|dunno|slides?|just|bit|you (?:can )?see|gonna|et cetera|shown|mentioned|say(?:ing)?)\b/gi;
+  /\b(?:I|me|my|here|this|these|guys?|stuff|things?|something|whatever|maybe|probably|dunno|slides?|just|bit|you (?:can )?see|gonna|et cetera|shown|(?:red|blue|green) (?:here|bars?|lines?|box(?:es)?)|mentioned|say(?:ing)?)\b/gi;
 const ENGLISH_DEFINITION_PATTERN =
   /^(?:(?:an?|the) )?(?:[\w'-]+ ){1,4}(?:is|are|was|were|means|has|have|provides?|allows?|lets?|makes?) /i;
 const ENGLISH_PRONOUN_START_PATTERN = /^(?:I|we|you|what|let)\b/i;
 const ENGLISH_SUBORDINATE_START_PATTERN =
   /^(?:if|when|once|although|while|since|instead|after|before|as)\b/i;
 
+const ENGLISH_IMPERATIVE_START_PATTERN =
+  /^(?:please|remember|note|notice|keep in mind|make sure|don['’]t|never|always)\b/i;
+
 /** False for a noun phrase such as "Other regions that have to do with fear". */
 function hasMainClause({ text, words }: Sentence): boolean {
+  if (ENGLISH_IMPERATIVE_START_PATTERN.test(text)) return true;
   const verbIndexes = words.flatMap(({ partOfSpeech, text: word }, index) => {
     const isVerb =
       partOfSpeech === 'auxiliary' || (partOfSpeech === 'verb' && !word.endsWith('ing'));
@@ -54,13 +58,17 @@ function hasMainClause({ text, words }: Sentence): boolean {
     return isVerb && !isSubordinate && !continuesVerb && index > 0 ? [index] : [];
   });
   const [firstVerbIndex = Infinity] = verbIndexes;
-  if (ENGLISH_SUBORDINATE_START_PATTERN.test(text))
-    return verbIndexes.length > 1 || /^instead/i.test(text);
+  if (ENGLISH_SUBORDINATE_START_PATTERN.test(text)) {
+    const commaOffset = text.indexOf(',');
+    if (commaOffset < 0) return verbIndexes.length > 1;
+    return verbIndexes.some((index) => (words[index]?.start ?? 0) > commaOffset);
+  }
   const subject = text.slice(0, words[firstVerbIndex]?.start);
   const isParenthetical = /, which\b.*,/.test(text);
   return (
     isParenthetical ||
-    (firstVerbIndex <= MAX_SUBJECT_WORD_COUNT && !/ (?:that|which|what)\b|,.*,/.test(subject))
+    (firstVerbIndex <= MAX_SUBJECT_WORD_COUNT &&
+      !/ (?:that|which|what|when|where)\b|,.*,/.test(subject))
   );
 }
 
