@@ -38,7 +38,7 @@ export function buildSource(
   const segmentPages = [];
   for (let index = 0; index < segments.length; index += SEGMENTS_PER_PAGE) {
     segmentPages.push({
-      id: createTimeId('p', segments[index].startMs),
+      id: createTimeId('p', index * SEGMENT_DURATION_MS),
       segments: segments.slice(index, index + SEGMENTS_PER_PAGE),
     });
   }

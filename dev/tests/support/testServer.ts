@@ -1,12 +1,17 @@
+import type { Endpoint } from '@cuebook/core/api/endpoint';
 import { getUserPath } from '@cuebook/core/paths';
 import { createUser } from '@cuebook/core/user';
+import type { Dependencies, ServerContext } from '@cuebook/functions/context';
 import { createApi } from '@cuebook/functions/runtime/createApi';
+import type { ServerModule } from '@cuebook/functions/runtime/serverModule';
 import express from 'express';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import type { z } from 'zod';
 import { PROJECT_ID } from '../../stack/stackAddresses';
 import { createApiCaller, exchangeCustomToken } from '../../stack/stackClient';
 import { createInMemoryTaskQueue } from './inMemoryTaskQueue';
@@ -16,7 +21,10 @@ import { createInMemoryTaskQueue } from './inMemoryTaskQueue';
  * own Firestore project, so scheduled jobs and scans see only its data and no trigger fires.
  * Tests replace a dependency or the clock by assigning to `context`.
  */
-export async function startTestServer(modules, dependencies = {}) {
+export async function startTestServer(
+  modules: ServerModule[],
+  dependencies: Partial<Dependencies> = {},
+) {
   if (!process.env.FIRESTORE_EMULATOR_HOST || !process.env.FIREBASE_AUTH_EMULATOR_HOST) {
     throw new Error(
       'FIRESTORE_EMULATOR_HOST and FIREBASE_AUTH_EMULATOR_HOST are not set; use `npm test`',
@@ -32,14 +40,15 @@ export async function startTestServer(modules, dependencies = {}) {
     () => context,
     modules.flatMap((module) => module.taskHandlers ?? []),
   );
-  const context = {
+  // A test passes only the dependencies that its modules use.
+  const context: ServerContext = {
     programs: { ffmpegPath: 'ffmpeg', ffprobePath: 'ffprobe' },
     firestore: getFirestore(firestoreApp),
     auth: getAuth(authApp),
     taskQueue,
     getNowMs: () => Date.now(),
     ...dependencies,
-  };
+  } as ServerContext;
   const api = createApi(
     () => context,
     modules.flatMap((module) => module.routes ?? []),
@@ -48,10 +57,13 @@ export async function startTestServer(modules, dependencies = {}) {
     .use(express.json({ limit: '32mb' }), api)
     .listen(0, '127.0.0.1');
   await once(httpServer, 'listening');
-  const apiUrl = `http://127.0.0.1:${httpServer.address().port}`;
+  const apiUrl = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
 
-  const callApi = (endpoint, body, headers = {}) =>
-    createApiCaller(apiUrl, headers)(endpoint, body);
+  const callApi = <Request extends z.ZodType, Response extends z.ZodType>(
+    endpoint: Endpoint<Request, Response>,
+    body: z.input<Request>,
+    headers = {},
+  ) => createApiCaller(apiUrl, headers)(endpoint, body);
 
   return {
     context,
@@ -70,7 +82,7 @@ export async function startTestServer(modules, dependencies = {}) {
         userId,
         email,
         idToken,
-        callApi: (endpoint, body = {}) =>
+        callApi: (endpoint: Endpoint, body: unknown = {}) =>
           callApi(endpoint, body, { Authorization: `Bearer ${idToken}` }),
         readUser: async () => (await context.firestore.doc(getUserPath(userId)).get()).data(),
       };

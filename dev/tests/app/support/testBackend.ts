@@ -7,13 +7,13 @@ import {
   connectFirestoreEmulator,
   deleteDoc,
   doc,
-  getDocFromServer,
-  getDocsFromServer,
+  getDoc,
+  getDocs,
   getFirestore,
   setDoc,
   updateDoc,
   writeBatch,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { randomUUID } from 'node:crypto';
 import { createEmulatorApp } from '../../../app/stackConnection';
 import { buildSource, listSourceDocuments } from '../../support/seedSource';
@@ -29,9 +29,9 @@ afterAll(() => deleteApp(adminApp));
 
 /** The server's view of Firestore. */
 export const backend = {
-  readDocument: async (path) => (await getDocFromServer(doc(firestore, path))).data(),
+  readDocument: async (path) => (await getDoc(doc(firestore, path))).data(),
   readCollection: async (path) =>
-    (await getDocsFromServer(collection(firestore, path))).docs.map((document) => document.data()),
+    (await getDocs(collection(firestore, path))).docs.map((document) => document.data()),
   setDocument: (path, data) => setDoc(doc(firestore, path), data),
   updateDocument: (path, data) => updateDoc(doc(firestore, path), data),
   deleteDocument: (path) => deleteDoc(doc(firestore, path)),
