@@ -1,83 +1,25 @@
-import { ANSWER_TIMEOUT_MS, askEndpoint, deleteThreadEndpoint } from '@cuebook/core/api/chat';
-import { getAnswerId, getChatMessagesPath, MAX_QUESTION_LENGTH } from '@cuebook/core/chat';
-import { getSourcePath, getUserCollectionPath, getUserPath } from '@cuebook/core/paths';
-import { createExtractiveAnswerGenerator } from '@cuebook/functions/adapters/extractiveAnswerGenerator';
-import { failExpiredAnswers } from '@cuebook/functions/modules/chat/answerWrites';
-import { chatModule } from '@cuebook/functions/modules/chat/module';
-import { removeSourceFromChats } from '@cuebook/functions/modules/chat/removeSourceFromChats';
-import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { buildNotes, saveIndexedSource, seedIndexedSource } from '../support/indexedSource';
-import { startTestServer } from '../support/testServer';
+import { deleteThreadEndpoint } from '@cuebook/core/api/chat';
+import { getSourcePath, getUserCollectionPath } from '@cuebook/core/paths';
+import { beforeEach, describe, expect, it } from 'vitest';
+import {
+  account,
+  addSource,
+  askQuestion,
+  deleteSource,
+  getDocument,
+  interruptAnswers,
+  plants,
+  readAnswer,
+  readMessages,
+  readThreads,
+  server,
+  setUpChatServer,
+  SLEEP_TEXTS,
+  switchAccount,
+} from '../support/chatServer';
+import { buildNotes, saveIndexedSource } from '../support/indexedSource';
 
-const PLANT_TEXTS = ['Welcome to botany.', 'Chlorophyll absorbs blue light most strongly.'];
-const SLEEP_TEXTS = ['Blue light delays melatonin in the evening.'];
-const extractiveGenerator = createExtractiveAnswerGenerator();
-
-let server;
-let account;
-let plants;
-
-beforeAll(async () => {
-  server = await startTestServer([chatModule]);
-});
-beforeEach(async () => {
-  Object.assign(server.context, {
-    answerGenerator: extractiveGenerator,
-    getNowMs: () => Date.now(),
-  });
-  account = await server.createAccount();
-  plants = await addSource(PLANT_TEXTS);
-});
-afterAll(() => server.stop());
-
-const addSource = (texts, fields) =>
-  seedIndexedSource(server.context, account.userId, texts, fields);
-const getDocument = (path) => server.context.firestore.doc(path);
-const getUsedCount = async () => (await account.readUser()).chatMessagesUsedToday;
-const setUserFields = (fields) => getDocument(getUserPath(account.userId)).update(fields);
-
-async function readDocuments(path) {
-  return (await server.context.firestore.collection(path).get()).docs.map((document) =>
-    document.data(),
-  );
-}
-const readMessages = () => readDocuments(getChatMessagesPath(account.userId));
-const readThreads = () => readDocuments(getUserCollectionPath(account.userId, 'chatThreads'));
-
-async function readAnswer(questionId) {
-  return (
-    await getDocument(`${getChatMessagesPath(account.userId)}/${getAnswerId(questionId)}`).get()
-  ).data();
-}
-
-async function askQuestion(question, fields = {}) {
-  const request = {
-    threadId: 'thread',
-    questionId: randomUUID(),
-    scope: { scope: 'library' },
-    question,
-    ...fields,
-  };
-  await account.callApi(askEndpoint, request);
-  return readAnswer(request.questionId);
-}
-
-/** Runs `interrupt` after the extractive generator has produced its answer, before it is final. */
-function interruptAnswers(interrupt) {
-  server.context.answerGenerator = {
-    ...extractiveGenerator,
-    async *generateAnswer(conversation, retrieval) {
-      yield* extractiveGenerator.generateAnswer(conversation, retrieval);
-      await interrupt();
-    },
-  };
-}
-
-async function deleteSource({ address }) {
-  await getDocument(getSourcePath(address)).delete();
-  await removeSourceFromChats(server.context, address);
-}
+setUpChatServer();
 
 describe('answers', () => {
   it('quotes the source and cites the moment', async () => {
@@ -194,79 +136,6 @@ describe('answers', () => {
   });
 });
 
-describe('limits', () => {
-  it('admits only the remaining questions of twenty concurrent requests', async () => {
-    await setUserFields({ chatMessagesUsedToday: 15 });
-    const outcomes = await Promise.allSettled(
-      Array.from({ length: 20 }, () =>
-        askQuestion('What does chlorophyll absorb?', { threadId: randomUUID() }),
-      ),
-    );
-    const errorCodes = outcomes.flatMap(({ reason }) => reason?.code ?? []);
-    expect(errorCodes).toEqual(Array(15).fill('chat_limit_reached'));
-    expect(await getUsedCount()).toBe(20);
-    expect(await readMessages()).toHaveLength(10);
-  });
-
-  it('starts again on the next day', async () => {
-    await setUserFields({ chatMessagesUsedToday: 20, usageDay: '2020-01-01' });
-    await askQuestion('Hello?');
-    expect(await getUsedCount()).toBe(1);
-  });
-
-  it('has no limit on Pro', async () => {
-    await setUserFields({ chatMessagesUsedToday: 500, plan: 'pro' });
-    expect((await askQuestion('What does chlorophyll absorb?')).status).toBe('complete');
-  });
-
-  it('charges a repeated request once', async () => {
-    await askQuestion('Hello?', { questionId: 'first' });
-    await askQuestion('Hello?', { questionId: 'first' });
-    expect(await getUsedCount()).toBe(1);
-  });
-
-  it('refunds a question whose answer fails', async () => {
-    interruptAnswers(() => Promise.reject(new Error('Model is down')));
-    await expect(
-      askQuestion('What does chlorophyll absorb?', { questionId: 'first' }),
-    ).rejects.toThrow();
-    expect(await readAnswer('first')).toMatchObject({ status: 'failed', text: '' });
-    expect(await getUsedCount()).toBe(0);
-  });
-
-  it('replaces a failed answer on retry', async () => {
-    interruptAnswers(() => Promise.reject(new Error('Model is down')));
-    await expect(
-      askQuestion('What does chlorophyll absorb?', { questionId: 'first' }),
-    ).rejects.toThrow();
-    server.context.answerGenerator = extractiveGenerator;
-    expect(
-      (await askQuestion('What does chlorophyll absorb?', { questionId: 'first' })).status,
-    ).toBe('complete');
-    expect(await readMessages()).toHaveLength(2);
-    expect(await getUsedCount()).toBe(1);
-  });
-
-  it('fails and refunds an answer that outlives its deadline, and ignores its late result', async () => {
-    const startMs = Date.parse('2030-01-01T12:00:00Z');
-    server.context.getNowMs = () => startMs;
-    interruptAnswers(async () => {
-      server.context.getNowMs = () => startMs + ANSWER_TIMEOUT_MS + 1;
-      await failExpiredAnswers(server.context);
-    });
-    expect((await askQuestion('What does chlorophyll absorb?')).status).toBe('failed');
-    expect(await getUsedCount()).toBe(0);
-  });
-
-  it.each(['', '  \n', 'a'.repeat(MAX_QUESTION_LENGTH + 1)])(
-    'refuses an empty or overlong question without a charge (%#)',
-    async (question) => {
-      await expect(askQuestion(question)).rejects.toMatchObject({ code: 'invalid_request' });
-      expect(await getUsedCount()).toBe(0);
-    },
-  );
-});
-
 describe('deletion', () => {
   it("removes a deleted source's quotes and citations and keeps the others", async () => {
     const sleep = await addSource(SLEEP_TEXTS);
@@ -310,12 +179,11 @@ describe("another account's IDs", () => {
   let owner;
 
   beforeEach(async () => {
-    owner = account;
-    await getDocument(`${getUserCollectionPath(owner.userId, 'collections')}/botany`).set({
+    await getDocument(`${getUserCollectionPath(account.userId, 'collections')}/botany`).set({
       name: 'Botany',
     });
     await askQuestion('What does chlorophyll absorb?', { questionId: 'first' });
-    account = await server.createAccount();
+    owner = await switchAccount();
   });
 
   it('name no source or collection', async () => {
@@ -352,7 +220,6 @@ describe("another account's IDs", () => {
 
   it('delete nothing', async () => {
     await account.callApi(deleteThreadEndpoint, { threadId: 'thread' });
-    account = owner;
-    expect(await readMessages()).toHaveLength(2);
+    expect(await readMessages(owner)).toHaveLength(2);
   });
 });

@@ -53,8 +53,10 @@ function shouldContinueQuote(quote: PassageSentence[], next: PassageSentence): b
 /** The consecutive sentences of `passage` that answer best. Not empty unless the passage is. */
 export function selectQuote(passage: Passage): PassageSentence[] {
   const { sentences } = passage;
+  const hasTerms = sentences.some((sentence) => weighSentence(sentence, passage.termWeights) > 0);
   let best = { start: 0, end: 1, score: -Infinity };
   for (let start = 0; start < sentences.length; start += 1) {
+    if (hasTerms && sentences[start]?.termIndexes.length === 0) continue;
     for (let end = start + 1; end <= sentences.length; end += 1) {
       const run = sentences.slice(start, end);
       if (run.length > 1 && countRunWords(run) > MAX_MATCHED_WORD_COUNT) break;
