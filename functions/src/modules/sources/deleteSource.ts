@@ -4,7 +4,6 @@ import {
   type SourceAddress,
   type UserCollection,
 } from '@cuebook/core/paths';
-import { sourceSchema } from '@cuebook/core/source';
 import { DAY_MS, HOUR_MS } from '@cuebook/core/time';
 import { Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
@@ -14,11 +13,9 @@ import type { Caller } from '../../runtime/serverModule';
 import { removeSourceFromChats } from '../chat/removeSourceFromChats';
 import { getSourceTombstonePath, SOURCE_TOMBSTONES } from '../content/tombstones';
 import { getSourcePrefix } from '../pipeline/objectKeys';
-import { runSchema } from '../pipeline/run';
 import { admitRuns } from '../pipeline/runQueue';
 import { getRunReference } from '../pipeline/runStore';
 import { removeSourceFromIndex } from '../search/indexSource';
-import { readUser, refundUsage } from '../usage/meters';
 
 /** While it exists, a phone that was offline cannot create the source again. */
 const TOMBSTONE_LIFETIME_MS = 30 * DAY_MS;
@@ -37,32 +34,20 @@ const DEPENDENT_COLLECTIONS: UserCollection[] = [
 
 const tombstoneSchema = z.object({ userId: z.string(), sourceId: z.string() });
 
-/** From this commit on, every source transaction fails. */
-function markSourceDeleted(context: ServerContext, address: SourceAddress): Promise<void> {
+/** From this commit on, every source transaction fails. A charge stays: text is readable early. */
+async function markSourceDeleted(context: ServerContext, address: SourceAddress): Promise<void> {
   const { firestore } = context;
-  const sourceReference = firestore.doc(getSourcePath(address));
-  const runReference = getRunReference(context, address);
-  return firestore.runTransaction(async (transaction) => {
-    const [sourceSnapshot, runSnapshot] = await transaction.getAll(sourceReference, runReference);
-    const source = sourceSchema.optional().parse(sourceSnapshot?.data());
-    const charge = runSchema.optional().parse(runSnapshot?.data())?.charge;
-    // Cancelling is free until the transcript has been delivered.
-    if (charge && !source?.stepsDone.includes('transcript')) {
-      refundUsage(
-        context,
-        transaction,
-        await readUser(context, address.userId, transaction),
-        charge,
-      );
-    }
-    const nowMs = context.getNowMs();
-    transaction.set(firestore.doc(getSourceTombstonePath(address)), {
+  const nowMs = context.getNowMs();
+  await firestore
+    .batch()
+    .set(firestore.doc(getSourceTombstonePath(address)), {
       ...address,
       purgeAt: nowMs + FINAL_PURGE_DELAY_MS,
       expireAt: Timestamp.fromMillis(nowMs + TOMBSTONE_LIFETIME_MS),
-    });
-    transaction.delete(sourceReference).delete(runReference);
-  });
+    })
+    .delete(firestore.doc(getSourcePath(address)))
+    .delete(getRunReference(context, address))
+    .commit();
 }
 
 async function deleteDependentDocuments(
