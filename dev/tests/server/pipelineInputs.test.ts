@@ -43,6 +43,19 @@ describe('captions', () => {
     expect(fixture.context.speechRecognizer.recognizeSpeech).not.toHaveBeenCalled();
   });
 
+  test('subtitles with hours of text for seconds of audio fail without a charge', async () => {
+    const cues = Array.from({ length: 800 }, (_, index) => [
+      index / 100,
+      (index + 1) / 100,
+      `Sentence ${index} of a much longer lecture.`,
+    ]);
+
+    const source = await fixture.client.processFile(shortAudio, { subtitles: formatSrt(cues) });
+
+    expect(source).toMatchObject({ status: 'failed', errorCode: 'invalid_subtitles' });
+    expect(await fixture.client.readUsedMinutes()).toBe(0);
+  });
+
   test('subtitles of one speaker need no audio analysis', async () => {
     const source = await fixture.client.processFile(shortAudio, {
       subtitles: SPANISH_SUBTITLES,

@@ -108,3 +108,17 @@ test('a retry is refused when the minutes are used up', async () => {
     code: 'quota_exceeded',
   });
 });
+
+test('the 61st retry of an hour is refused', async () => {
+  const { client, context } = fixture;
+  const [{ id: sourceId }] = await addLinks(client, 1);
+  blockSite();
+  await fixture.taskQueue.runAllTasks();
+  await client.callApi(retrySourceEndpoint, { sourceId });
+  await fixture.taskQueue.runAllTasks();
+  await context.firestore.doc(`users/${client.userId}/limits/retries`).update({ requestCount: 60 });
+
+  await expect(client.callApi(retrySourceEndpoint, { sourceId })).rejects.toMatchObject({
+    code: 'rate_limited',
+  });
+});

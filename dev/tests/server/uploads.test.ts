@@ -9,6 +9,7 @@ import { DAY_MS } from '@cuebook/core/time';
 import { randomBytes } from 'node:crypto';
 import { describe, expect, test, vi } from 'vitest';
 import { usePipelineServer } from '../support/pipelineServer';
+import { seedSource } from '../support/seedSource';
 import { formatSrt } from '../support/testMedia';
 
 const fixture = usePipelineServer();
@@ -58,6 +59,17 @@ describe('starting an upload', () => {
       code: 'quota_exceeded',
       userMessage: expect.stringContaining('100 minutes'),
     });
+  });
+
+  test('refuses a file while fifty failed uploads are stored', async () => {
+    const { client, context } = fixture;
+    await Promise.all(
+      Array.from({ length: 50 }, () =>
+        seedSource(context.firestore, client.userId, [], { status: 'failed' }),
+      ),
+    );
+
+    await expect(client.startUpload()).rejects.toMatchObject({ code: 'invalid_request' });
   });
 
   test('admits a file at both limits, with the overrun of a recorder', async () => {

@@ -1,6 +1,7 @@
 import { CuebookError, hasErrorCode } from '@cuebook/core/errors';
 import type { LanguageCode, SpokenLanguage } from '@cuebook/core/languages';
 import { fitSubtitles, parseSubtitles } from '@cuebook/core/subtitles';
+import type { TimedText } from '@cuebook/core/transcript';
 import type { ServerContext } from '../../context';
 import { extractSubtitles } from '../../media/extractStreams';
 import type { MediaInfo, MediaStream } from '../../media/probeMedia';
@@ -8,6 +9,7 @@ import type { Captions } from '../../ports/videoSite';
 import type { StepJob } from './commitStep';
 import { detectTextLanguage, parseLanguageTag } from './detectLanguage';
 import type { OpenedMedia } from './openMedia';
+import { isTranscriptTooLong } from './requirements';
 import { ATTACHED_SUBTITLES_FILE, readWorkFile } from './workFiles';
 
 function getStreamLanguage(stream: MediaStream | null): LanguageCode | null {
@@ -28,6 +30,17 @@ function selectTrack(media: MediaInfo, language: SpokenLanguage): MediaStream | 
   );
 }
 
+/** Throws `invalid_subtitles` when `sentences` cannot be the speech of media of `durationSec`. */
+function fitCaptions(sentences: TimedText[], durationSec: number): TimedText[] {
+  if (isTranscriptTooLong(sentences, durationSec)) {
+    throw new CuebookError('invalid_subtitles', `Subtitle text is too long for ${durationSec} s`, {
+      userMessage:
+        'These subtitles have more text than fits in the recording. Retry to continue without them.',
+    });
+  }
+  return fitSubtitles(sentences, durationSec);
+}
+
 async function readEmbeddedCaptions(
   context: ServerContext,
   { url, media }: OpenedMedia,
@@ -40,7 +53,7 @@ async function readEmbeddedCaptions(
   if (!track) return null;
   try {
     const text = await extractSubtitles(context.programs, url, track);
-    const sentences = fitSubtitles(parseSubtitles(text), durationSec);
+    const sentences = fitCaptions(parseSubtitles(text), durationSec);
     const language = getStreamLanguage(track) ?? detectTextLanguage(sentences);
     const isSpoken = language !== null && [language, 'auto'].includes(spokenLanguage);
     return isSpoken ? { language, sentences } : null;
@@ -57,7 +70,7 @@ async function readAttachedCaptions(
   durationSec: number,
 ): Promise<Captions> {
   const attachedSentences = await readWorkFile(context, address, ATTACHED_SUBTITLES_FILE);
-  const sentences = fitSubtitles(attachedSentences, durationSec);
+  const sentences = fitCaptions(attachedSentences, durationSec);
   const language = source.sourceLang === 'auto' ? detectTextLanguage(sentences) : source.sourceLang;
   if (language === null) {
     throw new CuebookError('language_unsupported', 'Subtitles are in no supported language', {

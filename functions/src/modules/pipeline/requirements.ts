@@ -8,6 +8,10 @@ import type { ServerContext } from '../../context';
 /** A recorder that stops at the limit writes a little more. */
 const DURATION_TOLERANCE_SEC = 5;
 
+/** Several times the fastest speech. Five hours stay below Firestore's 10 MiB per transaction. */
+const MAX_CHARACTERS_PER_SECOND = 100;
+const BASE_TRANSCRIPT_LENGTH = 10_000;
+
 /**
  * The duration to store and charge. It is rounded, because encoder padding must not cost another
  * minute. Throws `duration_exceeded`.
@@ -20,6 +24,12 @@ export function normalizeDurationSec(durationSec: number): number {
     );
   }
   return Math.min(MAX_DURATION_SEC, Math.max(1, Math.round(durationSec)));
+}
+
+/** Minutes pay for duration while model time grows with text, so the duration bounds the text. */
+export function isTranscriptTooLong(segments: { text: string }[], durationSec: number): boolean {
+  const length = segments.reduce((sum, { text }) => sum + text.length, 0);
+  return length > BASE_TRANSCRIPT_LENGTH + durationSec * MAX_CHARACTERS_PER_SECOND;
 }
 
 export function canRecognizeLanguage(context: ServerContext, language: SpokenLanguage): boolean {

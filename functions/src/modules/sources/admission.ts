@@ -9,6 +9,7 @@ import type { ServerContext } from '../../context';
 import { assertWithinLimit, readUser } from '../usage/meters';
 
 const MAX_WAITING_SOURCE_COUNT = 50;
+const MAX_FAILED_UPLOAD_COUNT = 50;
 
 /** A source of unknown duration, stored as 0, needs at least one minute. */
 function getRequiredMinutes(durationSec: number): number {
@@ -52,6 +53,23 @@ export async function assertMinutesAvailable(
       },
     );
   }
+}
+
+/** A failed upload keeps its file and costs no minutes, so nothing else bounds their storage. */
+export async function assertFailedUploadsWithinLimit(
+  context: ServerContext,
+  userId: string,
+): Promise<void> {
+  const failedSources = await context.firestore
+    .collection(getUserCollectionPath(userId, 'sources'))
+    .where('status', '==', 'failed')
+    .select('kind')
+    .get();
+  const uploadCount = failedSources.docs.filter((source) => source.get('kind') !== 'link').length;
+  if (uploadCount < MAX_FAILED_UPLOAD_COUNT) return;
+  throw new CuebookError('invalid_request', `${uploadCount} failed uploads are stored`, {
+    userMessage: `Your library has ${uploadCount} files that failed. Delete or retry some of them, then add this one.`,
+  });
 }
 
 export function assertTranslationAvailable(

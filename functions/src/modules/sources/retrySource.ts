@@ -1,3 +1,4 @@
+import { getUserPath } from '@cuebook/core/paths';
 import type { ServerContext } from '../../context';
 import type { Caller } from '../../runtime/serverModule';
 import { admitRuns, createQueuedRun, QUEUED_SOURCE_FIELDS } from '../pipeline/runQueue';
@@ -7,8 +8,12 @@ import {
   updateRun,
   updateSource,
 } from '../pipeline/runStore';
+import { countRequest } from '../usage/requestLimits';
 import { assertMinutesAvailable } from './admission';
 import { queueUploadedSource } from './uploads';
+
+/** A retry that fails is refunded, yet it uses model time and sends requests to the video site. */
+const MAX_HOURLY_RETRY_COUNT = 60;
 
 /** Returns a failed source to `queued`, keeping its finished steps. Any other source is unchanged. */
 export async function retrySource(
@@ -20,6 +25,11 @@ export async function retrySource(
   const state = await readSourceState(context, address);
   if (state.source.status !== 'failed') return {};
   await assertMinutesAvailable(context, userId, state.source.durationSec);
+  await countRequest(context, {
+    reference: context.firestore.doc(`${getUserPath(userId)}/limits/retries`),
+    maxRequestCount: MAX_HOURLY_RETRY_COUNT,
+    refusalMessage: "That's a lot of retries in one hour.",
+  });
   if (state.run.upload !== null) {
     await queueUploadedSource(context, address);
     return {};

@@ -11,7 +11,11 @@ import { getOriginalKey } from '../pipeline/objectKeys';
 import { assertLanguageRecognizable, normalizeDurationSec } from '../pipeline/requirements';
 import { createRun } from '../pipeline/run';
 import { ATTACHED_SUBTITLES_FILE, writeWorkFile } from '../pipeline/workFiles';
-import { assertMinutesAvailable, assertTranslationAvailable } from './admission';
+import {
+  assertFailedUploadsWithinLimit,
+  assertMinutesAvailable,
+  assertTranslationAvailable,
+} from './admission';
 import { buildSource, findCreatedSource, saveNewSource } from './createSource';
 import { UPLOAD_TIMEOUT_MS } from './uploads';
 
@@ -50,6 +54,7 @@ async function createUploadSource(
   if (sentences === null) assertLanguageRecognizable(context, request.sourceLang);
   else if (durationSec > 0) fitSubtitles(sentences, durationSec);
   await assertMinutesAvailable(context, address.userId, durationSec);
+  await assertFailedUploadsWithinLimit(context, address.userId);
 
   if (sentences) await writeWorkFile(context, address, ATTACHED_SUBTITLES_FILE, sentences);
   const mediaKey = getOriginalKey(address);
