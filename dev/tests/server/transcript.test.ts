@@ -5,7 +5,7 @@ import { assembleSegments } from '@cuebook/core/content';
 import { createExtractiveGenerators } from '@cuebook/functions/modelDependencies';
 import { readSource, readSourceContent } from '@cuebook/functions/modules/content/sourceStore';
 import { SERVER_MODULES } from '@cuebook/functions/modules/serverModules';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { seedSource } from '../support/seedSource';
 import { startTestServer } from '../support/testServer';
 
@@ -82,6 +82,15 @@ describe('transcript edits', () => {
     expect((await readSource(server.context, address)).speakerCount).toBe(1);
   });
 
+  test("a merge moves the user's own action items to the remaining speaker", async () => {
+    const reference = server.context.firestore.doc(`users/${account.userId}/actionItemEdits/item`);
+    await reference.set({ sourceId: address.sourceId, ownerSpeakerId: 'speaker2' });
+
+    await sendEdit({ type: 'mergeSpeakers', speakerId: 'speaker2', targetSpeakerId: 'speaker1' });
+
+    expect((await reference.get()).get('ownerSpeakerId')).toBe('speaker1');
+  });
+
   test('another account cannot edit the source', async () => {
     const edit = { type: 'renameSpeaker', speakerId: 'speaker1', displayName: 'Host' };
 
@@ -96,6 +105,19 @@ describe('transcript edits', () => {
     }));
 
     await expect(correctSegment(0, CORRECTED_TEXT)).rejects.toMatchObject({ code: 'not_ready' });
+  });
+
+  test('corrections that are far longer than the recording are refused', async () => {
+    ({ address, segments } = await seedSource(
+      server.context.firestore,
+      account.userId,
+      Array(10).fill('Short.'),
+    ));
+    const corrections = segments.map(({ id }) => ({ segmentId: id, text: 'a'.repeat(2000) }));
+
+    await expect(sendEdit({ type: 'correctText', corrections })).rejects.toMatchObject({
+      code: 'invalid_request',
+    });
   });
 
   test('an empty text is refused', async () => {
@@ -132,5 +154,33 @@ describe('updating notes', () => {
       status: 'ready',
       notesUpdate: { status: 'failed' },
     });
+  });
+
+  test('a slow update does not replace the notes of a later one', async () => {
+    const { context, taskQueue } = server;
+    const { noteGenerator } = context;
+    context.noteGenerator = {
+      ...noteGenerator,
+      async draftNotes(input) {
+        context.noteGenerator = noteGenerator;
+        await correctSegment(0, CORRECTED_TEXT);
+        await requestUpdate();
+        await taskQueue.runAllTasks();
+        return noteGenerator.draftNotes(input);
+      },
+    };
+
+    await requestUpdate();
+    await taskQueue.runAllTasks();
+
+    expect(JSON.stringify((await readContent()).notes.summary)).toContain('Guice');
+  });
+
+  test('an update that cannot be queued is reported as failed', async () => {
+    vi.spyOn(server.taskQueue, 'enqueueTask').mockRejectedValueOnce(new Error('Queue is down'));
+
+    await expect(requestUpdate()).rejects.toMatchObject({ code: 'processing_failed' });
+
+    expect((await readSource(server.context, address)).notesUpdate.status).toBe('failed');
   });
 });

@@ -1,6 +1,11 @@
 import type { SourceContent } from '@cuebook/core/content';
-import { hasErrorCode } from '@cuebook/core/errors';
-import { getResultPath, getSourceCollectionPath, type SourceAddress } from '@cuebook/core/paths';
+import { CuebookError, hasErrorCode } from '@cuebook/core/errors';
+import {
+  getResultPath,
+  getSourceCollectionPath,
+  getUserCollectionPath,
+  type SourceAddress,
+} from '@cuebook/core/paths';
 import { applyTranscriptEdit, type TranscriptEdit } from '@cuebook/core/transcriptEdits';
 import type { Transaction } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
@@ -13,6 +18,7 @@ import {
   readSourceContent,
   runSourceTransaction,
 } from '../content/sourceStore';
+import { isTranscriptTooLong } from '../pipeline/requirements';
 import { indexSource } from '../search/indexSource';
 import { startTranslation } from '../translation/startTranslation';
 import { propagateCorrectionTask } from './tasks';
@@ -40,6 +46,30 @@ function writeChanges(
     transaction.set(firestore.doc(getResultPath(address, 'notes')), after.notes);
 }
 
+/** The user's own versions of action items name an owner too. Reads, so it precedes all writes. */
+async function reassignActionItemEdits(
+  { firestore }: ServerContext,
+  transaction: Transaction,
+  { userId, sourceId }: SourceAddress,
+  { speakerId, targetSpeakerId }: Extract<TranscriptEdit, { type: 'mergeSpeakers' }>,
+): Promise<void> {
+  const snapshot = await transaction.get(
+    firestore
+      .collection(getUserCollectionPath(userId, 'actionItemEdits'))
+      .where('sourceId', '==', sourceId)
+      .where('ownerSpeakerId', '==', speakerId),
+  );
+  for (const { ref } of snapshot.docs) transaction.update(ref, { ownerSpeakerId: targetSpeakerId });
+}
+
+function assertLengthAllowed({ segmentPages }: SourceContent, durationSec: number): void {
+  const segments = segmentPages.flatMap((page) => page.segments);
+  if (!isTranscriptTooLong(segments, durationSec)) return;
+  throw new CuebookError('invalid_request', `Corrected text is too long for ${durationSec} s`, {
+    userMessage: 'That would make the transcript far longer than the recording. Shorten the text.',
+  });
+}
+
 export async function editTranscript(
   context: ServerContext,
   { userId }: Caller,
@@ -51,6 +81,9 @@ export async function editTranscript(
     // Every content write also writes the source document, so its lock covers these reads.
     const before = await readSourceContent(context, address);
     const after = applyTranscriptEdit(before, edit);
+    if (edit.type === 'correctText') assertLengthAllowed(after, source.durationSec);
+    if (edit.type === 'mergeSpeakers' && after !== before)
+      await reassignActionItemEdits(context, transaction, address, edit);
     writeChanges(context, transaction, address, before, after);
     markContentChanged(context, transaction, address, {
       speakerCount: after.speakers.length,

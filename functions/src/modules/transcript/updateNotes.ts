@@ -1,6 +1,6 @@
 import { hasErrorCode } from '@cuebook/core/errors';
-import { getResultPath, getSourcePath, type SourceAddress } from '@cuebook/core/paths';
-import { getNotesUpdateStatus } from '@cuebook/core/source';
+import { getResultPath, getSourcePath } from '@cuebook/core/paths';
+import { getNotesUpdateStatus, type Source } from '@cuebook/core/source';
 import type { ServerContext } from '../../context';
 import type { Caller, TaskAttempt } from '../../runtime/serverModule';
 import {
@@ -13,7 +13,25 @@ import {
 import { generateNotes } from '../notes/generateNotes';
 import { readChapters } from '../pipeline/runStore';
 import { indexSource } from '../search/indexSource';
-import { updateNotesTask } from './tasks';
+import { updateNotesTask, type NotesRequest } from './tasks';
+
+function isRunning({ notesUpdate }: Source, { requestedAt }: NotesRequest): boolean {
+  return notesUpdate?.status === 'running' && notesUpdate.changedAt === requestedAt;
+}
+
+/** A correction sets the status to `needed` again; the request's notes are still the newest then. */
+function isAwaited(source: Source, request: NotesRequest): boolean {
+  return isRunning(source, request) || source.notesUpdate?.status === 'needed';
+}
+
+function failNotesUpdate(context: ServerContext, request: NotesRequest): Promise<void> {
+  return runSourceTransaction(context, request, (transaction, source) => {
+    if (!isRunning(source, request)) return;
+    transaction.update(context.firestore.doc(getSourcePath(request)), {
+      notesUpdate: { status: 'failed', changedAt: context.getNowMs() },
+    });
+  });
+}
 
 /** A request during a running update joins that update. */
 export async function requestNotesUpdate(
@@ -22,7 +40,7 @@ export async function requestNotesUpdate(
   { sourceId }: { sourceId: string },
 ): Promise<Record<string, never>> {
   const address = { userId, sourceId };
-  const startedAt = await runSourceTransaction(context, address, (transaction, source) => {
+  const requestedAt = await runSourceTransaction(context, address, (transaction, source) => {
     assertSourceReady(source);
     const nowMs = context.getNowMs();
     if (source.notesUpdate && getNotesUpdateStatus(source, nowMs) === 'running')
@@ -32,55 +50,50 @@ export async function requestNotesUpdate(
     });
     return nowMs;
   });
-  await context.taskQueue.enqueueTask(
-    updateNotesTask,
-    address,
-    `${userId}:${sourceId}:${startedAt}`,
-  );
+  const request = { ...address, requestedAt };
+  try {
+    await context.taskQueue.enqueueTask(updateNotesTask, request, Object.values(request).join(':'));
+  } catch (error) {
+    await failNotesUpdate(context, request);
+    throw error;
+  }
   return {};
 }
 
-async function rewriteNotes(context: ServerContext, address: SourceAddress): Promise<void> {
-  const [source, content, chapters] = await Promise.all([
-    readSource(context, address),
-    readSourceContent(context, address),
-    readChapters(context, address),
+async function rewriteNotes(context: ServerContext, request: NotesRequest): Promise<void> {
+  const source = await readSource(context, request);
+  if (!isAwaited(source, request)) return;
+  const [content, chapters] = await Promise.all([
+    readSourceContent(context, request),
+    readChapters(context, request),
   ]);
-  const segments = content.segmentPages.flatMap((page) => page.segments);
   const notes = await generateNotes(context, {
     source,
     speakers: content.speakers,
-    segments,
+    segments: content.segmentPages.flatMap((page) => page.segments),
     frames: content.frames,
     chapters,
   });
-  await runSourceTransaction(context, address, (transaction, { notesUpdate }) => {
-    transaction.set(context.firestore.doc(getResultPath(address, 'notes')), notes);
-    // A correction made during generation has set the status to `needed` again.
-    const isCurrent =
-      notesUpdate?.status === 'running' && notesUpdate.changedAt === source.notesUpdate?.changedAt;
-    markContentChanged(context, transaction, address, isCurrent ? { notesUpdate: null } : {});
+  await runSourceTransaction(context, request, (transaction, currentSource) => {
+    if (!isAwaited(currentSource, request)) return;
+    transaction.set(context.firestore.doc(getResultPath(request, 'notes')), notes);
+    const fields = isRunning(currentSource, request) ? { notesUpdate: null } : {};
+    markContentChanged(context, transaction, request, fields);
   });
-  await indexSource(context, address);
 }
 
 /** On failure the earlier notes stay. */
 export async function updateNotes(
   context: ServerContext,
-  address: SourceAddress,
+  request: NotesRequest,
   attempt: TaskAttempt,
 ): Promise<void> {
   try {
-    await rewriteNotes(context, address);
+    await rewriteNotes(context, request);
+    await indexSource(context, request);
   } catch (error) {
     if (hasErrorCode(error, 'not_found')) return;
-    if (attempt.isFinal) {
-      await runSourceTransaction(context, address, (transaction) => {
-        transaction.update(context.firestore.doc(getSourcePath(address)), {
-          notesUpdate: { status: 'failed', changedAt: context.getNowMs() },
-        });
-      });
-    }
+    if (attempt.isFinal) await failNotesUpdate(context, request);
     throw error;
   }
 }
