@@ -1,7 +1,7 @@
 /** Up to `count` items, spread evenly over `items`. */
 export function selectEvenly<Item>(items: Item[], count: number): Item[] {
-  if (items.length <= count) return items;
-  return Array.from({ length: count }).flatMap(
-    (_, index) => items[Math.floor(((index + 0.5) * items.length) / count)] ?? [],
+  const indices = new Set(
+    Array.from({ length: count }, (_, index) => Math.floor(((index + 0.5) * items.length) / count)),
   );
+  return items.filter((_, index) => indices.has(index));
 }

@@ -4,11 +4,8 @@ import { COEFFICIENT_COUNT } from './cepstrum';
 import { computeLogDeterminant, type Gaussian } from './gaussian';
 import { FRAME_MS } from './voiceFeatures';
 
-const SAME_SPEAKER_DISTANCE = 0.88;
-const JUMP_EXPONENT = 0.75;
-const REFERENCE_MERGE_COUNT = 3;
-/** With fewer merges, there is no level to compare a distance with. */
-const MIN_REFERENCE_MERGE_COUNT = 2;
+const SAME_SPEAKER_DISTANCE = 0.95;
+const REFERENCE_MERGE_COUNT = 2;
 
 /** The lowest coefficients follow the microphone and its distance more than the voice. */
 const CHANNEL_COEFFICIENT_COUNT = 3;
@@ -17,6 +14,9 @@ const MEAN_WEIGHT = 0.1;
 const HALF_WEIGHT_TURN_COUNT = 6;
 const SAMPLING_NOISE_SEC = 3;
 const SELECTION_BIAS_SEC = 0.6;
+
+const MIN_SPEAKER_SHARE = 0.02;
+const MIN_MINOR_SPEAKER_TURN_MS = 3 * SECOND_MS;
 
 export interface VoiceCluster extends Gaussian {
   turnCount: number;
@@ -70,7 +70,15 @@ export function areDifferentSpeakers(distance: number, mergedDistances: number[]
   const latestDistances = mergedDistances.slice(-REFERENCE_MERGE_COUNT);
   const referenceDistance =
     latestDistances.reduce((sum, value) => sum + value, 0) / latestDistances.length;
-  const jump =
-    latestDistances.length < MIN_REFERENCE_MERGE_COUNT ? 1 : distance / referenceDistance;
-  return distance * jump ** JUMP_EXPONENT > SAME_SPEAKER_DISTANCE;
+  const jump = latestDistances.length < REFERENCE_MERGE_COUNT ? 1 : distance / referenceDistance;
+  return distance * jump > SAME_SPEAKER_DISTANCE;
+}
+
+/** A rare cluster that never lasts a sentence is a recurring sound, such as a laugh or a jingle. */
+export function isRecurringSound(cluster: VoiceCluster, totalFrameCount: number): boolean {
+  const meanTurnMs = (cluster.frameCount * FRAME_MS) / cluster.turnCount;
+  return (
+    cluster.frameCount < MIN_SPEAKER_SHARE * totalFrameCount &&
+    meanTurnMs < MIN_MINOR_SPEAKER_TURN_MS
+  );
 }

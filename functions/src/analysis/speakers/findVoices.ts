@@ -1,6 +1,11 @@
 import type { Matrix } from 'ml-matrix';
 import { selectEvenly } from '../selectEvenly';
-import { measureClusterDistance, areDifferentSpeakers, type VoiceCluster } from './clusterDistance';
+import {
+  isRecurringSound,
+  measureClusterDistance,
+  areDifferentSpeakers,
+  type VoiceCluster,
+} from './clusterDistance';
 import {
   computePriorCovariance,
   fitGaussian,
@@ -49,8 +54,12 @@ function resegment(
   });
 }
 
+function countFrames(clusters: Cluster[]): number {
+  return clusters.reduce((sum, { frameCount }) => sum + frameCount, 0);
+}
+
 function findClosestPair(clusters: Cluster[]): { pair: Cluster[]; distance: number } {
-  const totalFrameCount = clusters.reduce((sum, { frameCount }) => sum + frameCount, 0);
+  const totalFrameCount = countFrames(clusters);
   return clusters
     .flatMap((first, index) =>
       clusters.slice(index + 1).map((second) => ({
@@ -85,5 +94,6 @@ export function findVoices(blocks: BlockStatistics[], speakerCount: number | nul
     const merged = sumStatistics(pair.map(({ statistics }) => statistics));
     clusters = resegment(blocks, [merged, ...others.map(({ statistics }) => statistics)], prior);
   }
-  return clusters;
+  if (speakerCount !== null) return clusters;
+  return clusters.filter((cluster) => !isRecurringSound(cluster, countFrames(clusters)));
 }

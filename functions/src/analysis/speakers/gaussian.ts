@@ -24,9 +24,10 @@ function getTriangleIndex(row: number, column: number): number {
 
 const STATISTICS_LENGTH = getTriangleIndex(COEFFICIENT_COUNT + 1, 0);
 
+const frame = new Float64Array(COEFFICIENT_COUNT + 1).fill(1);
+
 export function computeStatistics(coefficients: Int8Array): FrameStatistics {
   const statistics = new Float64Array(STATISTICS_LENGTH);
-  const frame = new Float64Array(COEFFICIENT_COUNT + 1).fill(1);
   for (let offset = 0; offset < coefficients.length; offset += COEFFICIENT_COUNT) {
     frame.set(coefficients.subarray(offset, offset + COEFFICIENT_COUNT), 1);
     let index = 0;
