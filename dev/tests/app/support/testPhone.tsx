@@ -7,11 +7,17 @@ import { act, cleanup, render } from '@testing-library/react-native/pure';
 import { ExpoRoot } from 'expo-router';
 import { deleteApp } from 'firebase/app';
 import { signInWithCustomToken } from 'firebase/auth';
-import { disableNetwork, enableNetwork, getFirestore, setLogLevel } from 'firebase/firestore';
+import {
+  disableNetwork,
+  enableNetwork,
+  initializeFirestore,
+  setLogLevel,
+} from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import { connectEmulators, createDevConfig, createEmulatorApp } from '../../../app/stackConnection';
 import { createAccountStandIns } from '../../../app/standIns/accountStandIns';
 import { createSamplePlayer } from '../../../app/standIns/samplePlayer';
@@ -48,6 +54,26 @@ afterAll(() =>
   ),
 );
 
+/** Lets `quit` wait for the writes that the closing app still has under way. */
+function trackOperations({ getUri, ...operations }) {
+  const runningOperations = new Set();
+  const trackedOperations = Object.entries(operations).map(([name, operation]) => [
+    name,
+    (...parameters) => {
+      const running = operation(...parameters).finally(() => runningOperations.delete(running));
+      runningOperations.add(running);
+      return running;
+    },
+  ]);
+  async function waitUntilIdle() {
+    do {
+      await Promise.allSettled(runningOperations);
+      await setImmediate();
+    } while (runningOperations.size > 0);
+  }
+  return { files: { getUri, ...Object.fromEntries(trackedOperations) }, waitUntilIdle };
+}
+
 /**
  * A phone with the real app, connected to the stack. Its files, AsyncStorage and sign-in survive
  * `quit` and `launch`. `overrides` replaces services.
@@ -56,9 +82,12 @@ export function createTestPhone(overrides = {}) {
   const appName = randomUUID();
   const directory = mkdtempSync(join(tmpdir(), 'cuebook-phone-'));
   directories.push(directory);
+  const { files, waitUntilIdle: waitUntilFilesAreIdle } = trackOperations(
+    createNodeFileStore(directory),
+  );
   const base = {
     config: createDevConfig(stack),
-    files: createNodeFileStore(directory),
+    files,
     connectivity: createConnectivity(true),
     sharing: {
       shareFile: jest.fn(async () => undefined),
@@ -80,7 +109,9 @@ export function createTestPhone(overrides = {}) {
     /** Starts the app at `url`, signing in to `account` first if one is given. */
     async launch({ account = null, url = '/' } = {}) {
       firebaseApp = createEmulatorApp(appName);
-      const firebase = { auth: createPhoneAuth(firebaseApp), firestore: getFirestore(firebaseApp) };
+      // xhr2 reveals a response only when it ends, so a streamed one would stall.
+      const firestore = initializeFirestore(firebaseApp, { experimentalForceLongPolling: true });
+      const firebase = { auth: createPhoneAuth(firebaseApp), firestore };
       connectEmulators(firebase, stack);
       phone.services = { ...deviceServices, ...firebase };
       if (!base.connectivity.getState().isOnline) await disableNetwork(firebase.firestore);
@@ -95,6 +126,7 @@ export function createTestPhone(overrides = {}) {
       cleanup();
       if (firebaseApp) await deleteApp(firebaseApp);
       firebaseApp = null;
+      await waitUntilFilesAreIdle();
     },
     /** Offline, Firestore is disconnected and the app is told so. */
     async setOnline(isOnline) {
