@@ -23,7 +23,7 @@ import { useOpenThread } from './useOpenThread';
 const SCOPE_TEXTS = {
   source: { label: 'This source', placeholder: 'Ask about this source' },
   collection: { label: 'This collection', placeholder: 'Ask about this collection' },
-  library: { label: 'Whole library', placeholder: "Ask about anything you've added" },
+  library: { label: 'Whole library', placeholder: 'Ask about your library' },
 };
 
 interface ChatScreenProps {

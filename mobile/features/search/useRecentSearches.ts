@@ -1,5 +1,5 @@
+import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import { useAccount } from '../../providers/AccountProvider';
-import { updateCachedData, useCachedData } from '../offline/useLiveData';
 
 const CACHE_NAME = 'recentSearches';
 const MAX_RECENT_COUNT = 8;
@@ -18,10 +18,21 @@ function omitQuery(queries: string[], query: string): string[] {
 
 /** Kept on the phone only, and removed with the account's cache at sign-out. */
 export function useRecentSearches(): RecentSearches {
-  const account = useAccount();
-  const { data } = useCachedData<string[]>(CACHE_NAME);
-  const updateQueries = (getNext: (queries: string[]) => string[]): void =>
-    updateCachedData<string[]>(account, CACHE_NAME, (queries) => getNext(queries ?? []));
+  const { userId, cacheFiles, queryClient } = useAccount();
+  const options = queryOptions({
+    queryKey: [userId, CACHE_NAME],
+    queryFn: async () => (await cacheFiles.readJson<string[]>(CACHE_NAME)) ?? [],
+    staleTime: Infinity,
+  });
+  const { data } = useQuery(options);
+  const { mutate: updateQueries } = useMutation({
+    async mutationFn(getNext: (queries: string[]) => string[]) {
+      // A search can be submitted before the stored list has loaded.
+      const queries = getNext(await queryClient.ensureQueryData(options));
+      queryClient.setQueryData(options.queryKey, queries);
+      await cacheFiles.writeJson(CACHE_NAME, queries);
+    },
+  });
   return {
     queries: data ?? [],
     addQuery(text) {
