@@ -150,6 +150,15 @@ describe('a file', () => {
     expect(await fixture.context.storage.getObjectSize(frames[0].imageKey)).toBeGreaterThan(0);
   });
 
+  test('is ready without frames when its video stream is damaged', async () => {
+    const options = [...SPEECH, ...PICTURE, '-pix_fmt', 'yuv420p', '-bsf:v', 'noise=1'];
+
+    const source = await fixture.client.processFile(await generateMedia('damaged.mp4', 4, options));
+
+    expect(source.status).toBe('ready');
+    expect((await fixture.client.readContent(source.id)).frames).toEqual([]);
+  });
+
   test('has its embedded art as the cover when it is audio', async () => {
     const source = await fixture.client.processFile(episode);
 

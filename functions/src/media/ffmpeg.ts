@@ -40,6 +40,9 @@ export class MediaProgramError extends Error {
   }
 }
 
+/** Storage failed, so the same command can succeed later. */
+export class MediaReadError extends MediaProgramError {}
+
 async function* streamProgram(
   programPath: string,
   programArguments: string[],
@@ -63,7 +66,7 @@ async function* streamProgram(
   try {
     yield* subprocess.stdout;
     const result = await subprocess;
-    if (networkFailure) throw new MediaProgramError('Input read failed', networkFailure);
+    if (networkFailure) throw new MediaReadError('Input read failed', networkFailure);
     if (result.failed) throw new MediaProgramError(result.shortMessage ?? '', logLines.join('\n'));
   } finally {
     // Ends the process when the consumer stops early.

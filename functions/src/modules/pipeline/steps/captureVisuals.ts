@@ -4,6 +4,7 @@ import { visualsSchema, type VisualFrame } from '@cuebook/core/visuals';
 import { captureFrames, type CapturedFrame } from '../../../analysis/visuals/captureFrames';
 import type { ServerContext } from '../../../context';
 import { extractStill } from '../../../media/extractStreams';
+import { MediaProgramError, MediaReadError } from '../../../media/ffmpeg';
 import { logError } from '../../../runtime/log';
 import { markContentChanged } from '../../content/sourceStore';
 import { commitStep, type StepJob } from '../commitStep';
@@ -66,22 +67,31 @@ function renderFrameCover({ kind, image }: CapturedFrame): Promise<Uint8Array> {
   return kind === 'frame' ? renderPictureCover(image) : renderSlideCover(image);
 }
 
+/** Yields nothing for a video that ffmpeg cannot decode, or not in time: its audio still gives notes. */
+async function* captureDecodableFrames(
+  context: ServerContext,
+  { address, run }: StepJob,
+  { url, media }: OpenedMedia,
+): AsyncGenerator<CapturedFrame> {
+  if (!media.video) return;
+  try {
+    const durationMs = getDurationMs(run);
+    yield* captureFrames({ programs: context.programs, inputUrl: url, durationMs });
+  } catch (error) {
+    if (!(error instanceof MediaProgramError) || error instanceof MediaReadError) throw error;
+    logError('Video was not decoded', error, { ...address });
+  }
+}
+
 /** Stores the frames and the cover. `writeNotes` links the frames to the final segments. */
 export async function captureVisuals(context: ServerContext, job: StepJob): Promise<void> {
   const { address } = job;
   const input = await openMedia(context, job, 'video');
   const frames: StoredFrame[] = [];
   let cover: Uint8Array | null = null;
-  if (input.media.video) {
-    const options = {
-      programs: context.programs,
-      inputUrl: input.url,
-      durationMs: getDurationMs(job.run),
-    };
-    for await (const frame of captureFrames(options)) {
-      cover ??= await renderFrameCover(frame);
-      frames.push(await storeFrame(context, address, frame));
-    }
+  for await (const frame of captureDecodableFrames(context, job, input)) {
+    cover ??= await renderFrameCover(frame);
+    frames.push(await storeFrame(context, address, frame));
   }
   cover ??= await renderStillCover(context, job, input);
   const coverKey = cover && (await storeImage(context, address, 'cover', cover));
