@@ -183,4 +183,16 @@ describe('updating notes', () => {
 
     expect((await readSource(server.context, address)).notesUpdate.status).toBe('failed');
   });
+
+  test('the 11th update of an hour is refused', async () => {
+    for (let index = 0; index < 10; index += 1) {
+      await requestUpdate();
+      await server.taskQueue.runAllTasks();
+    }
+
+    await expect(requestUpdate()).rejects.toMatchObject({
+      code: 'invalid_request',
+      userMessage: expect.stringContaining('Try again in 60 minutes'),
+    });
+  });
 });

@@ -63,6 +63,28 @@ async function createSource(texts = TEXTS, sourceFields = {}) {
 const countSentSegments = () =>
   translateSegments.mock.calls.flatMap(([request]) => request.segments).length;
 
+describe('the hourly limit', () => {
+  async function translateAndReachLimit() {
+    const source = await createSource(['One sentence.']);
+    await source.translate('es');
+    await server.taskQueue.runAllTasks();
+    await server.context.firestore
+      .doc(`users/${account.userId}/limits/translations`)
+      .update({ requestCount: 30 });
+    return source;
+  }
+
+  it('refuses a new translation', async () => {
+    const source = await translateAndReachLimit();
+    await expect(source.translate('fr')).rejects.toMatchObject({ code: 'rate_limited' });
+  });
+
+  it('allows switching to a finished translation', async () => {
+    const source = await translateAndReachLimit();
+    await expect(source.translate('es')).resolves.toEqual({});
+  });
+});
+
 describe('translation', () => {
   it('translates every segment and sets the target language', async () => {
     const source = await createSource();

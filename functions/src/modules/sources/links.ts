@@ -3,7 +3,7 @@ import { CuebookError } from '@cuebook/core/errors';
 import type { SpokenLanguage } from '@cuebook/core/languages';
 import { MAX_TITLE_LENGTH } from '@cuebook/core/limits';
 import { getWatchUrl, parseVideoLink } from '@cuebook/core/links';
-import { getUserPath, type SourceAddress } from '@cuebook/core/paths';
+import type { SourceAddress } from '@cuebook/core/paths';
 import { SITE_NAMES, type Source, type VideoReference } from '@cuebook/core/source';
 import type { z } from 'zod';
 import type { ServerContext } from '../../context';
@@ -16,7 +16,7 @@ import {
 } from '../pipeline/requirements';
 import { createRun } from '../pipeline/run';
 import { admitRuns, createQueuedRun } from '../pipeline/runQueue';
-import { countRequest } from '../usage/requestLimits';
+import { countRequest, getLimitReference } from '../usage/requestLimits';
 import { assertMinutesAvailable, assertTranslationAvailable } from './admission';
 import { buildSource, findCreatedSource, findLinkedSource, saveNewSource } from './createSource';
 
@@ -34,7 +34,7 @@ async function resolveVideo(
 ): Promise<VideoReference> {
   const link = parseVideoLink(text);
   await countRequest(context, {
-    reference: context.firestore.doc(`${getUserPath(userId)}/limits/linkLookups`),
+    reference: getLimitReference(context, userId, 'linkLookups'),
     maxRequestCount: MAX_HOURLY_LOOKUP_COUNT,
     refusalMessage: "That's a lot of links in one hour.",
   });

@@ -1,4 +1,3 @@
-import { getUserPath } from '@cuebook/core/paths';
 import type { ServerContext } from '../../context';
 import type { Caller } from '../../runtime/serverModule';
 import { admitRuns, createQueuedRun, QUEUED_SOURCE_FIELDS } from '../pipeline/runQueue';
@@ -8,7 +7,7 @@ import {
   updateRun,
   updateSource,
 } from '../pipeline/runStore';
-import { countRequest } from '../usage/requestLimits';
+import { countRequest, getLimitReference } from '../usage/requestLimits';
 import { assertMinutesAvailable } from './admission';
 import { queueUploadedSource } from './uploads';
 
@@ -26,7 +25,7 @@ export async function retrySource(
   if (state.source.status !== 'failed') return {};
   await assertMinutesAvailable(context, userId, state.source.durationSec);
   await countRequest(context, {
-    reference: context.firestore.doc(`${getUserPath(userId)}/limits/retries`),
+    reference: getLimitReference(context, userId, 'retries'),
     maxRequestCount: MAX_HOURLY_RETRY_COUNT,
     refusalMessage: "That's a lot of retries in one hour.",
   });

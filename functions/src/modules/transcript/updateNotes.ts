@@ -13,7 +13,11 @@ import {
 import { generateNotes } from '../notes/generateNotes';
 import { readChapters } from '../pipeline/runStore';
 import { indexSource } from '../search/indexSource';
+import { countRequest, getLimitReference } from '../usage/requestLimits';
 import { updateNotesTask, type NotesRequest } from './tasks';
+
+/** An update costs model time and no minutes. */
+const MAX_HOURLY_UPDATE_COUNT = 10;
 
 function isRunning({ notesUpdate }: Source, { requestedAt }: NotesRequest): boolean {
   return notesUpdate?.status === 'running' && notesUpdate.changedAt === requestedAt;
@@ -40,6 +44,15 @@ export async function requestNotesUpdate(
   { sourceId }: { sourceId: string },
 ): Promise<Record<string, never>> {
   const address = { userId, sourceId };
+  if (getNotesUpdateStatus(await readSource(context, address), context.getNowMs()) !== 'running') {
+    await countRequest(context, {
+      reference: getLimitReference(context, userId, 'notesUpdates'),
+      maxRequestCount: MAX_HOURLY_UPDATE_COUNT,
+      refusalMessage: "You've updated a lot of notes in one hour.",
+      // The phone's write queue repeats a `rate_limited` call, which would hold up later edits.
+      refusalCode: 'invalid_request',
+    });
+  }
   const requestedAt = await runSourceTransaction(context, address, (transaction, source) => {
     assertSourceReady(source);
     const nowMs = context.getNowMs();

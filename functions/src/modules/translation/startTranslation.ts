@@ -12,6 +12,7 @@ import {
 } from '../content/sourceStore';
 import { getNoteLanguage } from '../notes/generateNotes';
 import { indexSource } from '../search/indexSource';
+import { countRequest, getLimitReference } from '../usage/requestLimits';
 import { translatePagesTask } from './tasks';
 import {
   readPageProgress,
@@ -20,6 +21,9 @@ import {
   writeTranslationState,
   type TranslationAddress,
 } from './translationStore';
+
+/** Enough for every language of one source. A translation costs model time and no minutes. */
+const MAX_HOURLY_TRANSLATION_COUNT = 30;
 
 function assertTranslatable(context: ServerContext, source: Source, language: LanguageCode): void {
   const sourceLanguage = getNoteLanguage(source);
@@ -88,6 +92,14 @@ export async function translateSource(
   { sourceId, language }: { sourceId: string; language: LanguageCode },
 ): Promise<Record<string, never>> {
   const address = { userId, sourceId, language };
+  const status = (await readTranslationState(context, address))?.status;
+  if (status === undefined || status === 'failed') {
+    await countRequest(context, {
+      reference: getLimitReference(context, userId, 'translations'),
+      maxRequestCount: MAX_HOURLY_TRANSLATION_COUNT,
+      refusalMessage: "That's a lot of translations in one hour.",
+    });
+  }
   await runSourceTransaction(context, address, async (transaction, source) => {
     assertSourceReady(source);
     assertTranslatable(context, source, language);

@@ -1,4 +1,5 @@
-import { CuebookError } from '@cuebook/core/errors';
+import { CuebookError, type ErrorCode } from '@cuebook/core/errors';
+import { getUserPath } from '@cuebook/core/paths';
 import { formatCount, HOUR_MS, MINUTE_MS } from '@cuebook/core/time';
 import { FieldValue, Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { z } from 'zod';
@@ -10,14 +11,24 @@ export interface HourlyLimit {
   maxRequestCount: number;
   /** The first sentence of the user message; the waiting time follows it. */
   refusalMessage: string;
+  /** Defaults to `rate_limited`. */
+  refusalCode?: ErrorCode;
+}
+
+export function getLimitReference(
+  context: ServerContext,
+  userId: string,
+  name: string,
+): DocumentReference {
+  return context.firestore.doc(`${getUserPath(userId)}/limits/${name}`);
 }
 
 const windowSchema = z.object({ requestCount: z.number(), expireAt: z.instanceof(Timestamp) });
 
-/** Counts one request in the hour that began with the first one, or throws `rate_limited`. */
+/** Counts one request in the hour that began with the first one, or throws `refusalCode`. */
 export async function countRequest(
   context: ServerContext,
-  { reference, maxRequestCount, refusalMessage }: HourlyLimit,
+  { reference, maxRequestCount, refusalMessage, refusalCode = 'rate_limited' }: HourlyLimit,
 ): Promise<void> {
   await context.firestore.runTransaction(async (transaction) => {
     const nowMs = context.getNowMs();
@@ -29,7 +40,7 @@ export async function countRequest(
     }
     if (window.requestCount >= maxRequestCount) {
       const waitMinutes = Math.ceil((window.expireAt.toMillis() - nowMs) / MINUTE_MS);
-      throw new CuebookError('rate_limited', `More than ${maxRequestCount} requests in one hour`, {
+      throw new CuebookError(refusalCode, `More than ${maxRequestCount} requests in one hour`, {
         userMessage: `${refusalMessage} Try again in ${formatCount(waitMinutes, 'minute')}.`,
       });
     }
