@@ -96,7 +96,15 @@ export function createFunctions({
 
   for (const trigger of SERVER_MODULES.flatMap((module) => module.documentTriggers ?? [])) {
     functions[trigger.name] = onDocumentWritten(
-      { secrets, document: trigger.documentPattern, memory: '512MiB', retry: true },
+      {
+        secrets,
+        document: trigger.documentPattern,
+        // A trigger can index a 5-hour source; the default is 80 at a time within 60 seconds.
+        memory: '1GiB',
+        concurrency: 8,
+        timeoutSeconds: 300,
+        retry: true,
+      },
       ({ params, data }) =>
         trigger.handle(getContext(), {
           params,

@@ -21,7 +21,8 @@ export const processSourceTask: TaskDefinition<StepPayload> = {
   memory: '2GiB',
   maxAttempts: 4,
   instanceConcurrency: 1,
-  maxConcurrentDispatches: 200,
+  // Cloud Run starts at most 100 instances by default, and each refused dispatch uses an attempt.
+  maxConcurrentDispatches: 100,
 };
 
 /** A queue of its own, so that a backlog at the recognizer delays no other step. */
