@@ -2,6 +2,7 @@ import { hasErrorCode } from '@cuebook/core/errors';
 import { QueryClient } from '@tanstack/react-query';
 import type { User as FirebaseUser } from 'firebase/auth';
 import type { Firestore } from 'firebase/firestore';
+import { cacheSentDeletion } from '../features/library/sourceCache';
 import { createCacheFiles, type CacheFiles } from '../features/offline/cacheFiles';
 import { createMediaCache, type MediaCache } from '../features/offline/mediaCache';
 import { removeStorageArea } from '../features/offline/storageLayout';
@@ -68,7 +69,9 @@ export async function openAccount(
     connectivity,
     async sendWrite(write) {
       await sendWrite(firestore, api, write);
-      await cacheSentWrite({ userId, cacheFiles, queryClient }, write);
+      const cache = { userId, cacheFiles, queryClient };
+      cacheSentDeletion(cache, write);
+      await cacheSentWrite(cache, write);
     },
   });
   const uploadQueue = await openUploadQueue({

@@ -10,9 +10,9 @@ import { useIsOnline } from '../offline/useIsOnline';
 import { useLiveData, type LiveData } from '../offline/useLiveData';
 import { usePendingWrites } from '../offline/useWrites';
 import { applyWrites } from '../offline/writes';
+import { SOURCES_CACHE_NAME } from './sourceCache';
 import { mergeSourceWindow } from './sourceWindow';
 
-export const SOURCES_CACHE_NAME = 'sources';
 export const SOURCE_PAGE_SIZE = 50;
 
 interface Sources extends LiveData<Source[]> {

@@ -4,10 +4,11 @@ import { sourceSchema, type Source } from '@cuebook/core/source';
 import { doc, onSnapshot } from 'firebase/firestore';
 import { useEffect, useState } from 'react';
 import { useAccount } from '../../providers/AccountProvider';
+import { updateCachedData } from '../offline/cachedData';
 import { useIsOnline } from '../offline/useIsOnline';
-import { updateCachedData } from '../offline/useLiveData';
 import { useEnqueueWrite } from '../offline/useWrites';
-import { SOURCES_CACHE_NAME, useSources } from './SourcesProvider';
+import { SOURCES_CACHE_NAME } from './sourceCache';
+import { useSources } from './SourcesProvider';
 import { replaceSource } from './sourceWindow';
 
 /** One source, live also when it is older than the Library's window. Null once it is deleted. */

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
-import type { Account } from '../../providers/account';
 import { useAccount } from '../../providers/AccountProvider';
+import { getCacheKey, updateCachedData } from './cachedData';
 import { useIsOnline } from './useIsOnline';
 
 export interface LiveData<Data> {
@@ -18,10 +18,6 @@ type Subscribe<Data> = (
   reportError: (error: Error) => void,
 ) => () => void;
 
-function getCacheKey(account: Account, cacheName: string): string[] {
-  return [account.userId, 'live', cacheName];
-}
-
 /** The cached copy of `cacheName`, without a listener of its own. */
 export function useCachedData<Data>(cacheName: string): { data: Data | null; isPending: boolean } {
   const account = useAccount();
@@ -32,18 +28,6 @@ export function useCachedData<Data>(cacheName: string): { data: Data | null; isP
     retry: false,
   });
   return { data, isPending };
-}
-
-export function updateCachedData<Data>(
-  account: Account,
-  cacheName: string,
-  getNext: (previous: Data | null) => Data,
-): void {
-  const queryKey = getCacheKey(account, cacheName);
-  const previous = account.queryClient.getQueryData<Data | null>(queryKey) ?? null;
-  const next = account.queryClient.setQueryData<Data>(queryKey, getNext(previous));
-  // Structural sharing keeps the reference when nothing changed.
-  if (next !== previous) void account.cacheFiles.writeJson(cacheName, next);
 }
 
 /**

@@ -5,6 +5,7 @@ import type { Source } from '@cuebook/core/source';
 import { applyTranscriptEdit } from '@cuebook/core/transcriptEdits';
 import { queryOptions } from '@tanstack/react-query';
 import type { Account } from '../../providers/account';
+import type { AccountCache } from '../offline/cachedData';
 import type { Write } from '../offline/writes';
 import { fetchContent } from './fetchContent';
 
@@ -13,18 +14,16 @@ export interface CachedContent {
   content: SourceContent;
 }
 
-type ContentStorage = Pick<Account, 'userId' | 'cacheFiles' | 'queryClient'>;
-
 function getCacheName(sourceId: string): string {
   return `content/${sourceId}`;
 }
 
-function readContentFile(account: ContentStorage, sourceId: string): Promise<CachedContent | null> {
+function readContentFile(account: AccountCache, sourceId: string): Promise<CachedContent | null> {
   return account.cacheFiles.readJson<CachedContent>(getCacheName(sourceId));
 }
 
 export function getContentQueryOptions(
-  account: ContentStorage,
+  account: AccountCache,
   sourceId: string,
 ): ReturnType<typeof queryOptions<CachedContent | null>> {
   return queryOptions<CachedContent | null>({
@@ -36,7 +35,7 @@ export function getContentQueryOptions(
 }
 
 /** Content enters memory only while a screen shows it; a prefetch writes just the file. */
-async function saveContent(account: ContentStorage, cached: CachedContent): Promise<void> {
+async function saveContent(account: AccountCache, cached: CachedContent): Promise<void> {
   const { sourceId } = cached.content;
   const { queryKey } = getContentQueryOptions(account, sourceId);
   const shown = account.queryClient.getQueryData(queryKey);
@@ -71,7 +70,7 @@ export function applyTranscriptWrites(content: SourceContent, writes: Write[]): 
 }
 
 /** Keeps a sent transcript edit visible until the next fetch includes it. */
-export async function cacheSentWrite(account: ContentStorage, write: Write): Promise<void> {
+export async function cacheSentWrite(account: AccountCache, write: Write): Promise<void> {
   if (write.kind !== 'call' || write.path !== editTranscriptEndpoint.path) return;
   const cached = await readContentFile(
     account,
