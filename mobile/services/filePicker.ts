@@ -51,6 +51,7 @@ function readDurationSec({ uri }: ExternalFile): Promise<number | null> {
     function finishReading(durationSec: number | null): void {
       clearTimeout(timer);
       subscription.remove();
+      player.remove();
       player.release();
       resolve(Number.isFinite(durationSec) ? durationSec : null);
     }

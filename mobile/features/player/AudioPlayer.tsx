@@ -25,7 +25,12 @@ export function AudioPlayer({
 
   useEffect(() => {
     if (uri === null || isRecording) return;
-    const player = createAudioPlayer({ uri }, { updateInterval: UPDATE_INTERVAL_MS });
+    // By default iOS deactivates the audio session 100 ms after a pause, which would stop the
+    // recording or the video that caused the pause.
+    const player = createAudioPlayer(
+      { uri },
+      { updateInterval: UPDATE_INTERVAL_MS, keepAudioSessionActive: true },
+    );
     let detachPlayer: (() => void) | null = null;
     let wasPlaying = false;
 
@@ -68,7 +73,9 @@ export function AudioPlayer({
       detachPlayer?.();
       player.pause();
       player.clearLockScreenControls();
+      // `remove` only unregisters the player; `release` frees its decoder and media session.
       player.remove();
+      player.release();
     };
   }, [isRecording, playback, uri]);
   return null;
@@ -79,6 +86,7 @@ export function StoredAudioPlayer({
   mediaKey,
   title,
 }: AudioPlayerProps & { mediaKey: string }): ReactElement {
-  const { uri, renewUri } = useMediaUri(mediaKey, true);
+  // The original upload is streamed: its key has no extension, which iOS needs to open a local file.
+  const { uri, renewUri } = useMediaUri(mediaKey, mediaKey.endsWith('.m4a'));
   return <AudioPlayer uri={uri} title={title} onError={renewUri} />;
 }

@@ -20,6 +20,8 @@ export function VideoPlayer({ uri, title, onError }: VideoPlayerProps): ReactEle
   const player = useVideoPlayer({ uri, metadata }, (newPlayer) => {
     newPlayer.timeUpdateEventInterval = UPDATE_INTERVAL_SEC;
     newPlayer.staysActiveInBackground = true;
+    // Android's default is false, which raises the pitch with the playback rate.
+    newPlayer.preservesPitch = true;
   });
   const reportError = useEffectEvent(onError);
 

@@ -12,6 +12,7 @@ export function createFakePlayer(source, kind) {
     playing: false,
     playbackRate: 1,
     isLoaded: true,
+    isReleased: false,
     status: 'readyToPlay',
     lockScreenMetadata: null,
     play: () => void (player.playing = true),
@@ -20,6 +21,7 @@ export function createFakePlayer(source, kind) {
     setPlaybackRate: (rate) => void (player.playbackRate = rate),
     setActiveForLockScreen: (_isActive, metadata) => void (player.lockScreenMetadata = metadata),
     clearLockScreenControls: () => void (player.lockScreenMetadata = null),
+    release: () => void (player.isReleased = true),
     remove: () => void fakePlayers.splice(fakePlayers.indexOf(player), 1),
     addListener(name, listener) {
       emitter.on(name, listener);
