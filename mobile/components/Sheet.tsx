@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
@@ -89,6 +89,8 @@ export function SheetScreen({
         >
           <View
             aria-modal
+            // A second tap during the closing animation would submit a form twice.
+            pointerEvents={isOpen ? 'auto' : 'none'}
             onAccessibilityEscape={onClose}
             className="shrink rounded-t-sheet border-t border-sheetEdge bg-background"
             style={{ paddingBottom }}
@@ -134,21 +136,26 @@ interface BottomSheetProps extends SheetProps {
   onClosed?(): void;
 }
 
+/** iOS dismisses a modal asynchronously and reports it with `onDismiss`, which Android lacks. */
+type ModalPhase = 'presented' | 'dismissing' | 'dismissed';
+
 /** A sheet over the current screen. */
 export function BottomSheet({
   isOpen,
   onClosed,
   ...sheetProps
 }: BottomSheetProps): ReactElement | null {
-  const [isMounted, setIsMounted] = useState(isOpen);
+  const [phase, setPhase] = useState<ModalPhase>(isOpen ? 'presented' : 'dismissed');
+  const isMounted = phase !== 'dismissed';
   const wasMounted = useRef(isOpen);
-  if (isOpen && !isMounted) setIsMounted(true);
+  if (isOpen && phase !== 'presented') setPhase('presented');
 
   useEffect(() => {
-    if (isOpen || !isMounted) return;
-    const timer = setTimeout(() => setIsMounted(false), MOTION_MS.sheet);
+    if (isOpen || phase !== 'presented') return;
+    const nextPhase = Platform.OS === 'ios' ? 'dismissing' : 'dismissed';
+    const timer = setTimeout(() => setPhase(nextPhase), MOTION_MS.sheet);
     return () => clearTimeout(timer);
-  }, [isOpen, isMounted]);
+  }, [isOpen, phase]);
 
   useEffect(() => {
     if (wasMounted.current && !isMounted) onClosed?.();
@@ -162,6 +169,8 @@ export function BottomSheet({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="none"
+      visible={phase === 'presented'}
+      onDismiss={() => setPhase((current) => (current === 'dismissing' ? 'dismissed' : current))}
       onRequestClose={sheetProps.onClose}
     >
       <SheetScreen {...sheetProps} isOpen={isOpen} />

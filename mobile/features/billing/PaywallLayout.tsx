@@ -5,6 +5,7 @@ import { ScreenHeader } from '../../components/Headers';
 import { HeroBackground } from '../../components/HeroBackground';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { ToastHost } from '../../components/Toast';
 
 interface PaywallLayoutProps {
   title: string;
@@ -53,6 +54,7 @@ export function PaywallLayout({
         {isCompact && comparison}
       </ScrollView>
       <View className="w-full max-w-[520px] gap-2.5 self-center px-4 pt-2">{footer}</View>
+      <ToastHost />
     </Screen>
   );
 }

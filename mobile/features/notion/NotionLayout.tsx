@@ -14,7 +14,10 @@ export function NotionLayout({ children, footer }: NotionLayoutProps): ReactElem
   return (
     <Screen hasBottomInset>
       <ScreenHeader title="Notion" />
-      <ScrollView contentContainerClassName="w-full max-w-[640px] gap-3 self-center px-4 pb-4 pt-2">
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="w-full max-w-[640px] gap-3 self-center px-4 pb-4 pt-2"
+      >
         <OfflineBanner message="Notion needs a connection." />
         {children}
       </ScrollView>

@@ -63,6 +63,8 @@ export function SummaryTab({
     <ScrollView
       onScroll={onScroll}
       scrollEventThrottle={32}
+      // Without this, the first tap in a sheet rendered below only dismisses the keyboard.
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ padding: 16, paddingBottom }}
     >
       <NotesUpdateNotice source={source} />

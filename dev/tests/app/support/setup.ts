@@ -15,6 +15,18 @@ jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
+// The preset's mock never calls `onDismiss`, which iOS does once a hidden modal is gone.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const React = require('react');
+  function Modal({ visible = true, ...props }) {
+    const reportDismissal = React.useEffectEvent(() => props.onDismiss?.());
+    React.useEffect(() => {
+      if (!visible && process.env.EXPO_OS === 'ios') reportDismissal();
+    }, [visible]);
+    return visible ? React.createElement('Modal', { visible, ...props }) : null;
+  }
+  return { __esModule: true, default: Modal };
+});
 jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
@@ -40,12 +52,13 @@ jest.mock('expo-audio', () => ({
 
 jest.mock('expo-video', () => ({
   VideoView: require('react-native').View,
-  useVideoPlayer(source) {
+  useVideoPlayer(source, setUpPlayer) {
     const { useEffect, useMemo } = require('react');
-    const player = useMemo(
-      () => require('./fakePlayers').createFakePlayer(source, 'video'),
-      [source.uri],
-    );
+    const player = useMemo(() => {
+      const newPlayer = require('./fakePlayers').createFakePlayer(source, 'video');
+      setUpPlayer(newPlayer);
+      return newPlayer;
+    }, [source.uri]);
     useEffect(() => player.remove, [player]);
     return player;
   },
