@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -13,6 +13,10 @@ interface InlineErrorProps {
 }
 
 export function InlineError({ message, onRetry, className }: InlineErrorProps): ReactElement {
+  // `aria-live` works only on Android.
+  useEffect(() => {
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   return (
     <View
       className={clsx(

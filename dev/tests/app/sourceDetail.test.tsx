@@ -65,10 +65,53 @@ test('acceptance 5: renaming Speaker 2 to Host changes every segment of that spe
   expect(screen.getAllByText('Speaker 1')).toHaveLength(2);
 });
 
+test('a second tap on Create while a sheet closes creates no second collection', async () => {
+  await launchTranscript();
+  await pressButton('More options');
+  await chooseAction('Move to collection');
+  await chooseAction('New collection');
+  fireEvent.changeText(await screen.findByLabelText('Collection name'), 'Biology');
+  const createButton = screen.getByRole('button', { name: 'Create' });
+
+  fireEvent.press(createButton);
+  fireEvent.press(createButton);
+
+  await pressButton('Back');
+  await pressButton('Collections');
+  expect(await screen.findAllByText('Biology')).toHaveLength(1);
+});
+
 test('a deep link plays a video file from its time', async () => {
   await launchTranscript({ query: 't=12', mimeType: 'video/mp4' });
 
   expect(await findPlayer()).toMatchObject({ kind: 'video', currentTime: 12, playing: true });
+});
+
+test('a screen reader moves the playhead in steps of 15 seconds', async () => {
+  await launchTranscript({ query: 't=1' });
+  const player = await findPlayer();
+  fireEvent.press(screen.getByRole('tab', { name: 'Summary' }));
+
+  fireEvent(screen.getByLabelText('Playback position'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+
+  expect(player.currentTime).toBe(16);
+});
+
+test('a video keeps its pitch at other speeds', async () => {
+  await launchTranscript({ mimeType: 'video/mp4' });
+
+  expect((await findPlayer()).preservesPitch).toBe(true);
+});
+
+test('leaving a source releases its audio player', async () => {
+  await launchTranscript();
+  const player = await findPlayer();
+
+  await pressButton('Back');
+
+  await waitFor(() => expect(player.isReleased).toBe(true));
 });
 
 test('resumes where playback stopped', async () => {

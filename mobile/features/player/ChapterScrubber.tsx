@@ -1,13 +1,13 @@
 import type { Section } from '@cuebook/core/notes';
-import { findIndexAtTime, formatSpokenTime, formatTimestamp } from '@cuebook/core/time';
-import Slider from '@react-native-community/slider';
+import { findIndexAtTime, formatTimestamp } from '@cuebook/core/time';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { playHaptic } from '../../theme/haptics';
 import { useColors } from '../../theme/useColors';
 import type { TimeRange } from './playback';
-import { usePlayback, usePlaybackState } from './usePlayback';
+import { SeekSlider } from './SeekSlider';
+import { usePlaybackState } from './usePlayback';
 
 /** With more chapters than this, gaps would take up most of the track. */
 const MAX_MARKED_CHAPTER_COUNT = 24;
@@ -57,7 +57,6 @@ interface ChapterScrubberProps {
 }
 
 export function ChapterScrubber({ sections, bookmarkTimesMs }: ChapterScrubberProps): ReactElement {
-  const playback = usePlayback();
   const colors = useColors();
   const durationMs = usePlaybackState((state) => state.durationMs);
   const playheadMs = usePlaybackState((state) => state.positionMs);
@@ -66,9 +65,9 @@ export function ChapterScrubber({ sections, bookmarkTimesMs }: ChapterScrubberPr
   const sectionIndex = findIndexAtTime(sections, positionMs);
   const section = sections[sectionIndex];
 
-  function dragTo(timeMs: number): void {
-    if (dragMs === null) return;
-    if (findIndexAtTime(sections, timeMs) !== sectionIndex) playHaptic('selection');
+  function dragTo(timeMs: number | null): void {
+    if (timeMs !== null && findIndexAtTime(sections, timeMs) !== sectionIndex)
+      playHaptic('selection');
     setDragMs(timeMs);
   }
 
@@ -90,21 +89,11 @@ export function ChapterScrubber({ sections, bookmarkTimesMs }: ChapterScrubberPr
             />
           ))}
         </View>
-        <Slider
-          aria-label="Playback position"
-          accessibilityValue={{ text: formatSpokenTime(positionMs) }}
-          value={dragMs === null ? playheadMs : undefined}
-          maximumValue={Math.max(durationMs, 1)}
-          tapToSeek
-          minimumTrackTintColor="transparent"
-          maximumTrackTintColor="transparent"
-          thumbTintColor={colors.progress}
-          onSlidingStart={setDragMs}
-          onValueChange={dragTo}
-          onSlidingComplete={(timeMs) => {
-            playback.seekTo(timeMs);
-            setDragMs(null);
-          }}
+        <SeekSlider
+          label="Playback position"
+          dragMs={dragMs}
+          onDrag={dragTo}
+          thumbColor={colors.progress}
           style={{ height: 36, marginHorizontal: 4 }}
         />
       </View>

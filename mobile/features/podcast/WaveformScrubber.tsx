@@ -1,11 +1,11 @@
-import { formatSpokenTime, formatTimestamp } from '@cuebook/core/time';
-import Slider from '@react-native-community/slider';
+import { formatTimestamp } from '@cuebook/core/time';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Text } from '../../components/Text';
 import { COLORS } from '../../theme/tokens';
-import { usePlayback, usePlaybackState } from '../player/usePlayback';
+import { SeekSlider } from '../player/SeekSlider';
+import { usePlaybackState } from '../player/usePlayback';
 
 const HEIGHT = 44;
 const BAR_PITCH = 5;
@@ -18,9 +18,8 @@ function createBarPath(level: number, index: number): string {
   return `M${(index + 0.5) * BAR_PITCH} ${(HEIGHT - height) / 2}v${height}`;
 }
 
-/** The system slider, invisible over the waveform, provides dragging and screen-reader steps. */
+/** An invisible slider over the waveform provides dragging and screen-reader steps. */
 export function WaveformScrubber({ waveform }: { waveform: number[] }): ReactElement {
-  const playback = usePlayback();
   const durationMs = usePlaybackState((state) => state.durationMs);
   const playheadMs = usePlaybackState((state) => state.positionMs);
   const [dragMs, setDragMs] = useState<number | null>(null);
@@ -43,21 +42,11 @@ export function WaveformScrubber({ waveform }: { waveform: number[] }): ReactEle
           <Path d={bars.slice(playedCount).join('')} stroke={COLORS.dark.white} opacity={0.35} />
         </Svg>
       </View>
-      <Slider
-        aria-label="Podcast position"
-        accessibilityValue={{ text: formatSpokenTime(positionMs) }}
-        value={dragMs === null ? playheadMs : undefined}
-        maximumValue={durationMs}
-        tapToSeek
-        minimumTrackTintColor="transparent"
-        maximumTrackTintColor="transparent"
-        thumbTintColor="transparent"
-        onSlidingStart={setDragMs}
-        onValueChange={(timeMs) => dragMs !== null && setDragMs(timeMs)}
-        onSlidingComplete={(timeMs) => {
-          playback.seekTo(timeMs);
-          setDragMs(null);
-        }}
+      <SeekSlider
+        label="Podcast position"
+        dragMs={dragMs}
+        onDrag={setDragMs}
+        thumbColor="transparent"
         style={{ height: HEIGHT, marginHorizontal: -10 }}
       />
       <View className="flex-row justify-between opacity-80">
