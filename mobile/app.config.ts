@@ -31,6 +31,8 @@ const config: ExpoConfig = {
   scheme: 'cuebook',
   version: '1.0.0',
   platforms: ['ios', 'android'],
+  // iPads still rotate. On a phone in landscape, the player would leave no room for the notes.
+  orientation: 'portrait',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {

@@ -1,11 +1,16 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../theme/useColors';
 
 export const BOTTOM_BAR_HEIGHT = 62;
 const EDGE_FADE_HEIGHT = 24;
+/** The accessory and the gap below it. */
+const ACCESSORY_HEIGHT = 60;
+
+/** True for the screens beneath a bar whose `accessory` is visible. */
+export const HasBarAccessoryContext = createContext(false);
 
 function useBottomBarMargin(): number {
   return Math.max(useSafeAreaInsets().bottom - 6, 12);
@@ -13,7 +18,8 @@ function useBottomBarMargin(): number {
 
 /** The bottom padding that keeps the end of a scroll view clear of the bar. */
 export function useBottomBarInset(): number {
-  return useBottomBarMargin() + BOTTOM_BAR_HEIGHT + EDGE_FADE_HEIGHT;
+  const accessoryHeight = use(HasBarAccessoryContext) ? ACCESSORY_HEIGHT : 0;
+  return useBottomBarMargin() + BOTTOM_BAR_HEIGHT + accessoryHeight + EDGE_FADE_HEIGHT;
 }
 
 interface BottomBarProps {

@@ -1,7 +1,7 @@
 import { router, Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { BottomBar } from '../../components/BottomBar';
+import { BottomBar, HasBarAccessoryContext } from '../../components/BottomBar';
 import { Icon, type IconName } from '../../components/Icon';
 import { RoundButton } from '../../components/RoundButton';
 import { Text } from '../../components/Text';
@@ -9,7 +9,7 @@ import { playHaptic } from '../../theme/haptics';
 import { SHADOWS } from '../../theme/tokens';
 import { useShownCollection } from '../library/useShownCollection';
 import { useIsOnline } from '../offline/useIsOnline';
-import { RecorderBar } from '../recorder/RecorderBar';
+import { RecorderBar, useIsRecorderBarVisible } from '../recorder/RecorderBar';
 import { useStartRecording } from '../recorder/useStartRecording';
 
 const TABS: { name: string; label: string; icon: IconName }[] = [
@@ -90,18 +90,21 @@ function CaptureActions(): ReactElement {
 }
 
 export function TabsLayout(): ReactElement {
+  const isRecorderBarVisible = useIsRecorderBarVisible();
   return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      tabBar={({ state, navigation }) => (
-        <BottomBar accessory={<RecorderBar />}>
-          <TabBar
-            activeName={state.routes[state.index]?.name}
-            onSelect={(name) => navigation.navigate(name)}
-          />
-          <CaptureActions />
-        </BottomBar>
-      )}
-    />
+    <HasBarAccessoryContext value={isRecorderBarVisible}>
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        tabBar={({ state, navigation }) => (
+          <BottomBar accessory={<RecorderBar />}>
+            <TabBar
+              activeName={state.routes[state.index]?.name}
+              onSelect={(name) => navigation.navigate(name)}
+            />
+            <CaptureActions />
+          </BottomBar>
+        )}
+      />
+    </HasBarAccessoryContext>
   );
 }

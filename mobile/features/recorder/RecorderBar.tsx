@@ -17,6 +17,10 @@ function getBarLabel(state: RecorderState): string | null {
   return state.cause === 'crash' ? 'We kept your recording' : 'Recording not saved yet';
 }
 
+export function useIsRecorderBarVisible(): boolean {
+  return useRecorderState((state) => getBarLabel(state) !== null);
+}
+
 /** The minimized Recorder. It also offers a recording that was stopped or recovered but not saved. */
 export function RecorderBar(): ReactElement | null {
   const { recorder } = useAccount();
