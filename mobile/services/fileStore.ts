@@ -39,6 +39,8 @@ function findEntry(path: string): File | Directory | null {
 }
 
 async function moveFile(file: File, path: string): Promise<void> {
+  // With `overwrite`, iOS deletes the destination before it finds that the source is missing.
+  if (!file.exists) throw new Error(`Cannot move to ${path}: the source file does not exist`);
   const destination = getFile(path);
   destination.parentDirectory.create({ intermediates: true, idempotent: true });
   await file.move(destination, { overwrite: true });
