@@ -234,6 +234,16 @@ describe('an upload in progress', () => {
     expect(file.equals(await fixture.context.storage.getObject(mediaKey))).toBe(true);
   });
 
+  test('starts over after storage has aborted it', async () => {
+    const { mediaKey } = await sendFirstPart();
+    await fixture.context.storage.deletePrefix('users/');
+    await expect(finishUpload(mediaKey)).rejects.toMatchObject({ code: 'processing_failed' });
+
+    await finishUpload(mediaKey);
+
+    expect(file.equals(await fixture.context.storage.getObject(mediaKey))).toBe(true);
+  });
+
   test.each([listMissingPartsEndpoint, completeUploadEndpoint, reportRefusedUploadEndpoint])(
     'is hidden from another user at $path',
     async (endpoint) => {

@@ -5,7 +5,7 @@ import { DAY_MS } from '@cuebook/core/time';
 import type { ServerContext } from '../../context';
 import type { MultipartUpload, UploadedPart } from '../../ports/objectStorage';
 import type { Caller } from '../../runtime/serverModule';
-import { getOriginalKey } from '../pipeline/objectKeys';
+import { getOriginalKey, getSourcePrefix } from '../pipeline/objectKeys';
 import type { PendingUpload } from '../pipeline/run';
 import { admitRuns, createQueuedRun, QUEUED_SOURCE_FIELDS } from '../pipeline/runQueue';
 import {
@@ -33,12 +33,30 @@ function planParts(sizeBytes: number): UploadedPart[] {
   }));
 }
 
+/** A bucket's lifecycle rule can abort an upload. Without its ID, the next request starts over. */
+async function clearExpiredUpload(
+  context: ServerContext,
+  address: SourceAddress,
+  { key, uploadId }: MultipartUpload,
+): Promise<void> {
+  if ((await context.storage.listKeys(getSourcePrefix(address))).includes(key)) return;
+  await runStateTransaction(context, address, (transaction, { run }) => {
+    if (run.upload?.uploadId !== uploadId) return;
+    updateRun(context, transaction, address, { upload: { ...run.upload, uploadId: null } });
+  });
+}
+
 async function findMissingParts(
   context: ServerContext,
-  upload: MultipartUpload,
+  address: SourceAddress,
+  uploadId: string,
   sizeBytes: number,
 ): Promise<UploadedPart[]> {
-  const storedParts = await context.storage.listParts(upload);
+  const upload = { key: getOriginalKey(address), uploadId };
+  const storedParts = await context.storage.listParts(upload).catch(async (error: unknown) => {
+    await clearExpiredUpload(context, address, upload);
+    throw error;
+  });
   const storedSizes = new Map(storedParts.map((part) => [part.partNumber, part.sizeBytes]));
   return planParts(sizeBytes).filter((part) => storedSizes.get(part.partNumber) !== part.sizeBytes);
 }
@@ -85,7 +103,7 @@ export async function listMissingParts(
     run.upload.uploadId ?? (await storage.createUpload(key, source.mimeType)).uploadId;
   const uploadId = await reopenUpload(context, address, candidateId);
   if (uploadId === null) return { parts: [] };
-  const missingParts = await findMissingParts(context, { key, uploadId }, run.upload.sizeBytes);
+  const missingParts = await findMissingParts(context, address, uploadId, run.upload.sizeBytes);
   const parts = await Promise.all(
     missingParts.map(async (part) => ({
       partNumber: part.partNumber,
@@ -97,14 +115,15 @@ export async function listMissingParts(
 
 async function joinParts(
   context: ServerContext,
-  key: string,
+  address: SourceAddress,
   upload: PendingUpload,
 ): Promise<void> {
+  const key = getOriginalKey(address);
   if (await isFileStored(context, key, upload)) return;
   const { uploadId, sizeBytes } = upload;
   if (
     uploadId === null ||
-    (await findMissingParts(context, { key, uploadId }, sizeBytes)).length > 0
+    (await findMissingParts(context, address, uploadId, sizeBytes)).length > 0
   ) {
     throw new CuebookError('not_ready', `Storage lacks parts of ${key}`, {
       userMessage:
@@ -121,7 +140,7 @@ export async function queueUploadedSource(
 ): Promise<void> {
   const { upload } = (await readSourceState(context, address)).run;
   if (upload !== null) {
-    await joinParts(context, getOriginalKey(address), upload);
+    await joinParts(context, address, upload);
     await runStateTransaction(context, address, (transaction, { run }) => {
       if (run.upload === null) return;
       updateRun(context, transaction, address, createQueuedRun(context, { ...run, upload: null }));
