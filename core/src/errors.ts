@@ -11,7 +11,7 @@ export const ERROR_MESSAGES = {
     nextStep: 'Check that it plays without signing in, or add the file instead.',
   },
   site_blocked: {
-    cause: 'The video site turned us away for now.',
+    cause: 'The video site is blocking our requests for now.',
     nextStep: 'Try again later, or add the file instead.',
   },
   unsupported_media: {

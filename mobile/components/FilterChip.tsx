@@ -31,7 +31,7 @@ export function FilterChip({
         onPress();
       }}
       className={clsx(
-        'min-h-[34px] min-w-11 flex-row items-center justify-center gap-0.5 rounded-full px-3 active:opacity-70',
+        'min-h-[34px] min-w-11 flex-row items-center justify-center gap-0.5 rounded-full px-[11px] active:opacity-70',
         isSelected ? 'bg-inverse' : 'bg-surface',
       )}
     >

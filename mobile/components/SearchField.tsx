@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useIsNarrowScreen } from '../theme/screenSize';
 import { useColors } from '../theme/useColors';
 import { Icon } from './Icon';
 import { RoundButton } from './RoundButton';
@@ -14,6 +15,7 @@ interface SearchFieldProps extends TextInputProps {
 
 /** Fills the remaining width of a row. */
 export function SearchField({ accessory, ...inputProps }: SearchFieldProps): ReactElement {
+  const isNarrow = useIsNarrowScreen();
   const colors = useColors();
   return (
     <View className="min-h-11 flex-1 flex-row items-center rounded-full bg-fill pl-3.5 pr-1">
@@ -28,6 +30,7 @@ export function SearchField({ accessory, ...inputProps }: SearchFieldProps): Rea
         maxFontSizeMultiplier={1.5}
         className="min-w-0 flex-1 px-2 py-2.5 font-regular text-[16px] text-text"
         {...inputProps}
+        placeholder={isNarrow ? 'Search' : inputProps.placeholder}
       />
       {inputProps.value !== '' && (
         <>

@@ -99,7 +99,7 @@ export function SheetScreen({
               <View collapsable={false} className="pb-3 pl-5 pr-4 pt-2">
                 <View className="mb-1.5 h-[5px] w-10 self-center rounded-full bg-textTertiary opacity-40" />
                 <View className="flex-row items-center gap-3">
-                  <View className="flex-1">
+                  <View className={subtitle ? 'flex-1 gap-0.5 pt-1.5' : 'flex-1'}>
                     <Text role="heading" variant="sheetTitle" numberOfLines={2}>
                       {title}
                     </Text>

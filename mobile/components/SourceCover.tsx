@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { StoredImage } from './StoredImage';
 
 interface SourceCoverProps {
-  source: Pick<Source, 'id' | 'coverKey'> & Partial<Pick<Source, 'status'>>;
+  source: Pick<Source, 'id' | 'coverKey'> & Partial<Pick<Source, 'status' | 'kind' | 'mimeType'>>;
   size?: number;
 }
 
@@ -20,11 +20,15 @@ function hashText(text: string): number {
   );
 }
 
+function getCoverColor(sourceId: string): string {
+  return COLORS.light[getPaletteColor(hashText(sourceId))];
+}
+
 /** Bars and a color that derive from the source's ID, so each source keeps its own pattern. */
 function WaveformArt({ sourceId, size }: { sourceId: string; size: number }): ReactElement {
   return (
     <Svg width={size} height={size} viewBox="0 0 56 56">
-      <Rect width={56} height={56} fill={COLORS.light[getPaletteColor(hashText(sourceId))]} />
+      <Rect width={56} height={56} fill={getCoverColor(sourceId)} />
       {Array.from({ length: BAR_COUNT }, (_, index) => {
         const distanceFromCenter = Math.abs(index - (BAR_COUNT - 1) / 2);
         const height =
@@ -46,7 +50,7 @@ function WaveformArt({ sourceId, size }: { sourceId: string; size: number }): Re
   );
 }
 
-/** The source's first picture, or waveform art for audio. */
+/** The source's first picture, or drawn art when it has none. */
 export function SourceCover({ source, size = 56 }: SourceCoverProps): ReactElement {
   const box = { width: size, height: size };
   function renderArt(): ReactElement {
@@ -54,7 +58,16 @@ export function SourceCover({ source, size = 56 }: SourceCoverProps): ReactEleme
       return <StoredImage thumbnailKey={source.coverKey} contentFit="cover" style={box} />;
     if (source.status === 'failed')
       return <Icon name="videoOff" size={size * 0.42} color="textTertiary" />;
-    return <WaveformArt sourceId={source.id} size={size} />;
+    if (source.kind !== 'link' && !source.mimeType?.startsWith('video/'))
+      return <WaveformArt sourceId={source.id} size={size} />;
+    return (
+      <View
+        className="items-center justify-center"
+        style={{ ...box, backgroundColor: getCoverColor(source.id) }}
+      >
+        <Icon name="play" size={size * 0.36} color="white" />
+      </View>
+    );
   }
   return (
     <View

@@ -32,6 +32,7 @@ const lightColors = {
   slate: '#4A5A80',
   heroTint: '#CFE2FF',
   dock: '#111114',
+  track: '#DEDEE4',
   selectedSegment: '#FFFFFF',
   sheetEdge: '#F2F2F7',
   scrim: '#00000066',
@@ -76,6 +77,7 @@ const darkColors: Colors = {
   slate: '#A9B8DC',
   heroTint: '#0C2444',
   dock: '#2C2C2E',
+  track: '#58585C',
   selectedSegment: '#48484C',
   sheetEdge: '#3A3A3C',
   scrim: '#000000A6',
@@ -127,8 +129,5 @@ export const SHADOWS = {
   floating: { boxShadow: '0 10px 24px rgba(0, 0, 0, 0.12)' },
   control: { boxShadow: '0 2px 10px rgba(0, 0, 0, 0.07)' },
 };
-
-/** Below this width, in points, rows of controls switch to their compact form. */
-export const NARROW_SCREEN_WIDTH = 370;
 
 export const MOTION_MS = { crossfade: 160, sheet: 240 };

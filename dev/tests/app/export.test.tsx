@@ -103,7 +103,7 @@ describe('files', () => {
       });
     }
     const phone = await launchApp({ account, url: '/export?collectionId=biology' });
-    await screen.findByText('Biology · 2 notes, 1 not ready yet');
+    await screen.findByText('Biology · 2 sources, 1 not ready yet');
 
     selectFormat('Markdown');
     const { name, bytes } = await shareFile(phone, 'Export Markdown');

@@ -42,6 +42,11 @@ export function DeleteAccountScreen(): ReactElement {
           </Text>
         </View>
         <OfflineBanner message="Connect to delete your account." />
+        {hasSubscription && (
+          <GroupedList className="py-1">
+            <ManageSubscriptionRow description="Deleting your account doesn't stop Pro from renewing. Cancel it first." />
+          </GroupedList>
+        )}
         <GroupedList className="py-1">
           <ListRow
             icon="library"
@@ -59,11 +64,6 @@ export function DeleteAccountScreen(): ReactElement {
             description="Including recordings that aren't uploaded yet"
           />
         </GroupedList>
-        {hasSubscription && (
-          <GroupedList className="py-1">
-            <ManageSubscriptionRow description="Deleting your account doesn't stop Pro from renewing. Cancel it first." />
-          </GroupedList>
-        )}
         <Text variant="footnote" color="textTertiary" className="px-1">
           Files you exported and pages you sent to Notion stay where they are.
         </Text>

@@ -111,11 +111,13 @@ export function AddScreen({ initialMode, collectionId, shareId }: AddScreenProps
         isLoading={form.isSubmitting}
         onPress={() => form.submit(options)}
       />
-      <Text variant="footnote" color="textTertiary" className="text-center">
-        {mode === 'link'
-          ? "We'll let you know when they're ready."
-          : 'Keep Cuebook open while it uploads.'}
-      </Text>
+      {isOnline && (
+        <Text variant="footnote" color="textTertiary" className="text-center">
+          {mode === 'link'
+            ? "We'll let you know when they're ready."
+            : 'Keep Cuebook open while it uploads.'}
+        </Text>
+      )}
     </>
   );
 

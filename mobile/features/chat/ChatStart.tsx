@@ -7,6 +7,7 @@ import { ScrollView, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { SourceCover } from '../../components/SourceCover';
+import { useIsShortScreen } from '../../theme/screenSize';
 import { useIsOnline } from '../offline/useIsOnline';
 import { useSuggestedQuestions } from './queries';
 import { SuggestionChip } from './SuggestionChip';
@@ -66,6 +67,7 @@ export function ChatStart(props: ChatStartProps): ReactElement {
   const { scope, sources, canAsk, onAsk } = props;
   const isOnline = useIsOnline();
   const questions = useSuggestedQuestions(sources, scope === 'source');
+  const isShort = useIsShortScreen();
   return (
     <ScrollView
       keyboardDismissMode="on-drag"
@@ -81,7 +83,7 @@ export function ChatStart(props: ChatStartProps): ReactElement {
           >
             {scope === 'library' && (
               <Button
-                label="Add a source"
+                label="Add a link or file"
                 icon="add"
                 isDisabled={!isOnline}
                 onPress={() => router.push('/add')}
@@ -90,7 +92,7 @@ export function ChatStart(props: ChatStartProps): ReactElement {
           </EmptyState>
         ) : (
           <EmptyState
-            illustration={<CoverStack sources={sources} />}
+            illustration={!isShort && <CoverStack sources={sources} />}
             title="Ask anything"
             message={`Answers come from ${describeScope(props)} and take you to the moment.`}
           />

@@ -59,7 +59,7 @@ export function CollectionExportScreen({ collectionId }: { collectionId: string 
   return (
     <ExportSheet
       title={title}
-      subtitle={`${collection.name} · ${formatCount(sources.length, 'note')}${skippedText}`}
+      subtitle={`${collection.name} · ${formatCount(sources.length, 'source')}${skippedText}`}
       subject={{ title: collection.name, sources, isCollection: true }}
     />
   );

@@ -1,19 +1,19 @@
 import { PLAN_LIMITS } from '@cuebook/core/plans';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { TimestampChip } from '../../components/TimestampChip';
+import { useIsShortScreen } from '../../theme/screenSize';
 import { SHADOWS } from '../../theme/tokens';
 import { useUser } from '../offline/queries';
 import { useIsOnline } from '../offline/useIsOnline';
 import { useStartRecording } from '../recorder/useStartRecording';
 
-const MIN_HEIGHT_FOR_ILLUSTRATION = 660;
 const WAVEFORM_HEIGHTS = [16, 34, 52, 28, 44, 22, 12];
 
 function LibraryIllustration(): ReactElement {
@@ -69,7 +69,7 @@ function LibraryIllustration(): ReactElement {
 export function EmptyLibrary(): ReactElement {
   const isOnline = useIsOnline();
   const startRecording = useStartRecording();
-  const hasRoomForIllustration = useWindowDimensions().height >= MIN_HEIGHT_FOR_ILLUSTRATION;
+  const hasRoomForIllustration = !useIsShortScreen();
   const isFree = useUser().data?.plan === 'free';
   return (
     <EmptyState

@@ -23,7 +23,8 @@ function describeSource(source: Source, dateText: string): string {
   if (source.status === 'failed')
     return source.errorMessage ?? ERROR_MESSAGES[source.errorCode ?? 'processing_failed'].cause;
   return [
-    getSourceTypeLabel(source),
+    // Beside the Ready chip there is room for a site's name only; the icon shows the other types.
+    (source.kind === 'link' || source.status !== 'ready') && getSourceTypeLabel(source),
     source.durationSec > 0 && formatDuration(source.durationSec),
     dateText,
   ]
@@ -136,7 +137,7 @@ export const SourceRow = memo(function SourceRow({
         </Pressable>
         {source.status === 'failed' && !isSelecting && <RetryButton source={source} />}
       </View>
-      {!isLast && <View className="ml-20 h-px bg-border" />}
+      {!isLast && <View className={clsx('h-px bg-border', isSelecting ? 'ml-[116px]' : 'ml-20')} />}
     </View>
   );
 });

@@ -28,9 +28,9 @@ function MindMapView({ root, onScroll, showInTranscript }: MindMapViewProps): Re
   const mindMap = useMindMap(root);
   const panZoom = useRef<PanZoom>(null);
   const { width, fontScale } = useWindowDimensions();
-  const hasRoomForIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const hasSpaceForIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
   const modeOptions = MODE_OPTIONS.map(({ icon, ...option }) =>
-    hasRoomForIcons ? { ...option, icon } : option,
+    hasSpaceForIcons ? { ...option, icon } : option,
   );
   return (
     <View className="flex-1">
@@ -104,11 +104,7 @@ export function MindMapTab({ content, onScroll, showInTranscript }: SourceTabPro
         title="Too short to map"
         message="There weren't enough topics here to branch out."
       >
-        <Button
-          label="Play with the transcript"
-          variant="tinted"
-          onPress={() => showInTranscript(0)}
-        />
+        <Button label="Play and read along" variant="tinted" onPress={() => showInTranscript(0)} />
       </EmptyState>
     </ScrollView>
   );

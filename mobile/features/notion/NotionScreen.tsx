@@ -13,6 +13,7 @@ import { SkeletonList } from '../../components/Skeleton';
 import { NoteToolLogo } from '../export/NoteToolLogo';
 import { openFeaturePaywall, useActivePlan } from '../export/proFeatures';
 import { useSources } from '../library/SourcesProvider';
+import { goBack } from '../navigation/navigation';
 import { useIsOnline } from '../offline/useIsOnline';
 import { DisconnectButton } from './DisconnectButton';
 import { NotionIntro } from './NotionIntro';
@@ -133,7 +134,9 @@ export function NotionScreen({ sourceId }: { sourceId: string | undefined }): Re
           tone="warning"
           title="Notion isn't available"
           message="You can export Markdown instead, and import that file into Notion."
-        />
+        >
+          <Button label="Go back" variant="secondary" onPress={goBack} />
+        </EmptyState>
       </NotionLayout>
     );
   }

@@ -35,7 +35,7 @@ export function ChapterTrack({
       {ranges.map(({ startMs, endMs }, index) => (
         <View key={startMs} className="basis-0" style={{ flexGrow: endMs - startMs }}>
           <View
-            className="flex-1 overflow-hidden rounded-full bg-border"
+            className="flex-1 overflow-hidden rounded-full bg-track"
             style={{ marginRight: index < ranges.length - 1 ? height * 0.6 : 0 }}
           >
             <View

@@ -1,10 +1,11 @@
 import type { Section } from '@cuebook/core/notes';
 import { findIndexAtTime, formatTimestamp } from '@cuebook/core/time';
 import type { ReactElement } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { RoundButton } from '../../components/RoundButton';
 import { Text } from '../../components/Text';
-import { NARROW_SCREEN_WIDTH, SHADOWS } from '../../theme/tokens';
+import { useIsNarrowScreen } from '../../theme/screenSize';
+import { SHADOWS } from '../../theme/tokens';
 import { ChapterTrack } from './ChapterScrubber';
 import { PlayButton, SkipButton, SpeedButton } from './PlayerButtons';
 import { usePlayback, usePlaybackState } from './usePlayback';
@@ -21,7 +22,7 @@ export function CompactPlayer({ title, sections, onExpand }: CompactPlayerProps)
   const positionMs = usePlaybackState((state) => state.positionMs);
   const durationMs = usePlaybackState((state) => state.durationMs);
   const isRepeating = usePlaybackState((state) => state.repeatRange !== null);
-  const hasRoomForSpeed = useWindowDimensions().width >= NARROW_SCREEN_WIDTH;
+  const hasSpaceForSpeed = !useIsNarrowScreen();
   return (
     <View
       className="flex-1 flex-row items-center rounded-full bg-raised pl-2 pr-1.5"
@@ -67,7 +68,7 @@ export function CompactPlayer({ title, sections, onExpand }: CompactPlayerProps)
       ) : (
         <SkipButton direction="back" />
       )}
-      {hasRoomForSpeed && <SpeedButton />}
+      {hasSpaceForSpeed && <SpeedButton />}
     </View>
   );
 }

@@ -1,10 +1,12 @@
 import type { Section } from '@cuebook/core/notes';
 import type { Source } from '@cuebook/core/source';
+import { clsx } from 'clsx';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Collapsible } from '../../components/Collapsible';
 import { RoundButton } from '../../components/RoundButton';
 import { BottomSheet } from '../../components/Sheet';
+import { useIsNarrowScreen } from '../../theme/screenSize';
 import { ChapterList } from '../summary/ChapterList';
 import { ChapterScrubber } from './ChapterScrubber';
 import { PlayButton, SkipButton, SpeedButton } from './PlayerButtons';
@@ -32,6 +34,8 @@ export function HeaderPlayer({
   const isMediaPinned = usePlaybackState(
     (state) => (source.video !== null && state.isPlaying) || state.isPlayRefused,
   );
+  const hasFailed = usePlaybackState((state) => state.hasFailed);
+  const isNarrow = useIsNarrowScreen();
   return (
     <View className="mx-4 overflow-hidden rounded-card bg-surface">
       <Collapsible isCollapsed={isCollapsed && !isMediaPinned}>
@@ -44,7 +48,14 @@ export function HeaderPlayer({
             <View className="flex-1 flex-row">
               <SpeedButton />
             </View>
-            <View className="flex-row items-center gap-1.5">
+            <View
+              pointerEvents={hasFailed ? 'none' : 'auto'}
+              className={clsx(
+                'flex-row items-center',
+                !isNarrow && 'gap-1.5',
+                hasFailed && 'opacity-40',
+              )}
+            >
               <SkipButton direction="back" />
               <PlayButton />
               <SkipButton direction="forward" />

@@ -47,7 +47,7 @@ function PlaybackFailure({ source }: { source: Source }): ReactElement {
             />
           )}
           <Button
-            label="Try again"
+            label="Retry"
             variant="secondary"
             size="small"
             onPress={() => playback.reportFailure(false)}

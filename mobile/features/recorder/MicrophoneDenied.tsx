@@ -8,6 +8,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../providers/AccountProvider';
 import { useServices } from '../../providers/ServicesProvider';
+import { useIsShortScreen } from '../../theme/screenSize';
 import { SHADOWS } from '../../theme/tokens';
 
 const STEPS = [
@@ -29,6 +30,7 @@ function SilenceDots({ isMirrored = false }: { isMirrored?: boolean }): ReactEle
 
 export function MicrophoneDenied(): ReactElement {
   const { microphone } = useServices();
+  const isShort = useIsShortScreen();
   const { recorder } = useAccount();
 
   useEffect(() => {
@@ -45,22 +47,24 @@ export function MicrophoneDenied(): ReactElement {
         alwaysBounceVertical={false}
         contentContainerClassName="grow justify-center px-4 pb-8"
       >
-        <View aria-hidden className="flex-row items-center justify-center gap-3">
-          <SilenceDots />
-          <View className="h-[146px] w-[146px] items-center justify-center rounded-full bg-dangerTint">
-            <View
-              className="h-[104px] w-[104px] items-center justify-center rounded-full bg-raised"
-              style={SHADOWS.control}
-            >
-              <Icon name="microphoneOff" size={48} color="danger" />
+        {!isShort && (
+          <View aria-hidden className="mb-7 flex-row items-center justify-center gap-3">
+            <SilenceDots />
+            <View className="h-[146px] w-[146px] items-center justify-center rounded-full bg-dangerTint">
+              <View
+                className="h-[104px] w-[104px] items-center justify-center rounded-full bg-raised"
+                style={SHADOWS.control}
+              >
+                <Icon name="microphoneOff" size={48} color="danger" />
+              </View>
             </View>
+            <SilenceDots isMirrored />
           </View>
-          <SilenceDots isMirrored />
-        </View>
-        <Text role="heading" variant="sheetTitle" className="mt-7 text-center">
+        )}
+        <Text role="heading" variant="sheetTitle" className="text-center">
           Turn on the microphone
         </Text>
-        <Text color="textSecondary" className="mb-7 mt-2 px-4 text-center">
+        <Text color="textSecondary" className="mb-5 mt-2 px-4 text-center">
           {"Microphone access is off. Cuebook only uses it while you're recording."}
         </Text>
         <GroupedList separatorInset={52}>
@@ -83,7 +87,7 @@ export function MicrophoneDenied(): ReactElement {
           ))}
         </GroupedList>
       </ScrollView>
-      <View className="gap-1 px-5 pt-2">
+      <View className="gap-1 px-4 pt-2">
         <Button
           label="Open Settings"
           icon="external"

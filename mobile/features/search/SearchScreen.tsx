@@ -28,7 +28,7 @@ function NothingToSearch({ isProcessing }: { isProcessing: boolean }): ReactElem
     <EmptyState icon="search" title="Nothing to search yet" message={message}>
       {!isProcessing && (
         <Button
-          label="Add a source"
+          label="Add a link or file"
           icon="add"
           isDisabled={!isOnline}
           onPress={() => router.push('/add')}

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useBottomBarInset } from '../../components/BottomBar';
 import { GroupedList } from '../../components/GroupedList';
 import { LargeHeader } from '../../components/Headers';
@@ -26,11 +26,13 @@ export function SettingsScreen(): ReactElement {
   const paddingBottom = useBottomBarInset();
   return (
     <Screen>
-      <LargeHeader title="Settings" />
       <ScrollView
         contentContainerClassName="w-full max-w-[640px] gap-5 self-center px-4"
         contentContainerStyle={{ paddingBottom }}
       >
+        <View className="-mx-4 -mb-5">
+          <LargeHeader title="Settings" />
+        </View>
         <OfflineBanner message="Changes are sent when you reconnect." />
         {user.isLoading && <SkeletonList rowCount={4} />}
         {user.error && (

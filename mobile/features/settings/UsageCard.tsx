@@ -92,7 +92,7 @@ export function UsageCard({ user }: { user: User }): ReactElement {
           <UsageMeter label="Questions today" usage={getUsage(user, 'chatMessages', nowMs)} />
         </View>
         <Button
-          label={isPro ? 'Your Pro plan' : 'Upgrade to Pro'}
+          label={isPro ? 'Manage plan' : 'Upgrade to Pro'}
           variant={isPro ? 'tinted' : 'primary'}
           size="medium"
           onPress={() => router.push('/paywall')}

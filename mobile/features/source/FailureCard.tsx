@@ -1,5 +1,6 @@
 import { ERROR_MESSAGES } from '@cuebook/core/errors';
 import type { Source } from '@cuebook/core/source';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -34,6 +35,15 @@ export function FailureCard({ source }: { source: Source }): ReactElement {
         isDisabled={retry.isDisabled}
         onPress={retry.start}
       />
+      {source.kind === 'link' && (
+        <Button
+          label="Add a file instead"
+          variant="tinted"
+          size="medium"
+          isDisabled={retry.isDisabled}
+          onPress={() => router.push('/add?mode=file')}
+        />
+      )}
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { SHADOWS, type ColorName } from '../../theme/tokens';
 import { CompactPlayer } from '../player/CompactPlayer';
+import { usePlaybackState } from '../player/usePlayback';
 import { useSourceActions, type SourceAction } from './useSourceActions';
 
 function BarButton({ action, color }: { action: SourceAction; color: ColorName }): ReactElement {
@@ -31,6 +32,8 @@ interface SourceBottomBarProps {
   source: Source;
   sections: Section[];
   hasCompactPlayer: boolean;
+  /** For a tab with a player of its own. */
+  isHiddenWhilePaused: boolean;
   onExpandPlayer(): void;
 }
 
@@ -38,11 +41,13 @@ export function SourceBottomBar({
   source,
   sections,
   hasCompactPlayer,
+  isHiddenWhilePaused,
   onExpandPlayer,
 }: SourceBottomBarProps): ReactElement | null {
   const actions = useSourceActions(source);
   const isReady = source.status === 'ready';
-  if (!isReady && !hasCompactPlayer) return null;
+  const isHidden = usePlaybackState((state) => isHiddenWhilePaused && !state.isPlaying);
+  if (isHidden || (!isReady && !hasCompactPlayer)) return null;
   return (
     <BottomBar>
       {hasCompactPlayer ? (

@@ -60,6 +60,7 @@ export function SourceDetail({ source, startMs, initialTab }: SourceDetailProps)
   const header = useHeaderCollapse(isReady && tab !== 'summary', tab === 'summary' || !isReady);
   const [isPlayerRequested, setIsPlayerRequested] = useState(false);
   const hasPlayer = isReady || segments.length > 0;
+  const hasTabs = source.status !== 'failed' || segments.length > 0;
   const isPlayerExpanded = !header.isCollapsed && (isReady || isPlayerRequested);
 
   function selectTab(nextTab: SourceTab): void {
@@ -101,34 +102,39 @@ export function SourceDetail({ source, startMs, initialTab }: SourceDetailProps)
             )}
           </Collapsible>
         )}
-        <SourceTabs
-          activeTab={tab}
-          markedTabs={
-            isReady
-              ? []
-              : SOURCE_TABS.filter((name) => isTabAvailable(source, name, segments.length > 0))
-          }
-          onSelect={selectTab}
-        />
-        <View className="flex-1">
-          <SourceTabContent
-            tab={tab}
-            source={source}
-            content={content}
-            segments={segments}
-            bookmarks={bookmarks}
-            bookmarkEditor={bookmarkEditor}
-            onScroll={header.onScroll}
-            showInTranscript={(timeMs) => {
-              playback.playFrom(timeMs);
-              selectTab('transcript');
-            }}
-          />
-        </View>
+        {hasTabs && (
+          <>
+            <SourceTabs
+              activeTab={tab}
+              markedTabs={
+                isReady
+                  ? []
+                  : SOURCE_TABS.filter((name) => isTabAvailable(source, name, segments.length > 0))
+              }
+              onSelect={selectTab}
+            />
+            <View className="flex-1">
+              <SourceTabContent
+                tab={tab}
+                source={source}
+                content={content}
+                segments={segments}
+                bookmarks={bookmarks}
+                bookmarkEditor={bookmarkEditor}
+                onScroll={header.onScroll}
+                showInTranscript={(timeMs) => {
+                  playback.playFrom(timeMs);
+                  selectTab('transcript');
+                }}
+              />
+            </View>
+          </>
+        )}
         <SourceBottomBar
           source={source}
           sections={sections}
           hasCompactPlayer={hasPlayer && !isPlayerExpanded}
+          isHiddenWhilePaused={tab === 'podcast'}
           onExpandPlayer={() => {
             setIsPlayerRequested(true);
             header.setIsCollapsed(false);

@@ -17,7 +17,7 @@ import { SummaryTab } from '../summary/SummaryTab';
 import { TranscriptTab } from '../transcript/TranscriptTab';
 import { VisualsTab } from '../visuals/VisualsTab';
 import type { SourceTabProps } from './sourceTab';
-import { isTabAvailable, TAB_LABELS } from './SourceTabs';
+import { isTabAvailable } from './SourceTabs';
 
 interface SourceTabContentProps extends Omit<SourceTabProps, 'content'> {
   tab: SourceTab;
@@ -54,7 +54,7 @@ function Placeholder({
     <View className="gap-3">
       {source.status !== 'ready' && (
         <Text variant="footnote" color="textTertiary" className="text-center">
-          {TAB_LABELS[tab]} opens here as soon as it is ready.
+          This tab fills in as soon as it is ready.
         </Text>
       )}
       <SkeletonList rowCount={3} hasThumbnails={tab === 'visuals'} />

@@ -1,12 +1,12 @@
 import type { ProcessingStep, Source } from '@cuebook/core/source';
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { playHaptic } from '../../theme/haptics';
-import { NARROW_SCREEN_WIDTH } from '../../theme/tokens';
+import { useIsNarrowScreen } from '../../theme/screenSize';
 import { SOURCE_TABS, type SourceTab } from '../navigation/navigation';
 
-export const TAB_LABELS: Record<SourceTab, string> = {
+const TAB_LABELS: Record<SourceTab, string> = {
   summary: 'Summary',
   transcript: 'Transcript',
   visuals: 'Visuals',
@@ -29,14 +29,14 @@ interface SourceTabsProps {
 }
 
 export function SourceTabs({ activeTab, markedTabs, onSelect }: SourceTabsProps): ReactElement {
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   return (
     <View className="border-b border-border">
       <ScrollView
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName={`grow justify-between ${isNarrow ? 'px-0.5' : 'px-3'}`}
+        contentContainerClassName={`grow justify-between ${isNarrow ? 'px-2' : 'px-3'}`}
       >
         {SOURCE_TABS.map((tab) => {
           const isActive = tab === activeTab;
@@ -50,7 +50,7 @@ export function SourceTabs({ activeTab, markedTabs, onSelect }: SourceTabsProps)
                 playHaptic('selection');
                 onSelect(tab);
               }}
-              className="min-h-[46px] justify-center px-1.5 active:opacity-60"
+              className={`min-h-[46px] justify-center active:opacity-60 ${isNarrow ? 'px-1' : 'px-1.5'}`}
             >
               <Text
                 variant={isNarrow ? 'caption' : 'label'}
@@ -64,7 +64,7 @@ export function SourceTabs({ activeTab, markedTabs, onSelect }: SourceTabsProps)
                 <View className="absolute right-0 top-2.5 h-1.5 w-1.5 rounded-full bg-success" />
               )}
               {isActive && (
-                <View className="absolute inset-x-1.5 bottom-0 h-[3px] rounded-t-full bg-text" />
+                <View className="absolute inset-x-1 bottom-0 h-[3px] rounded-t-full bg-text" />
               )}
             </Pressable>
           );

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '../../components/Icon';
+import { useIsShortScreen } from '../../theme/screenSize';
 import { SHADOWS } from '../../theme/tokens';
-import { useIsShortScreen } from './useIsShortScreen';
 
 interface DeckIllustrationProps {
   icon: IconName;

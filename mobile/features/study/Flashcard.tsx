@@ -7,9 +7,9 @@ import { SourceCover } from '../../components/SourceCover';
 import { StoredImage } from '../../components/StoredImage';
 import { Text } from '../../components/Text';
 import { TimestampChip } from '../../components/TimestampChip';
+import { useIsShortScreen } from '../../theme/screenSize';
 import { getPaletteColor, RADII, SHADOWS } from '../../theme/tokens';
 import type { StudyCard } from './studyCards';
-import { useIsShortScreen } from './useIsShortScreen';
 
 /** A longer question is set in smaller type. */
 const MAX_LARGE_QUESTION_LENGTH = 110;

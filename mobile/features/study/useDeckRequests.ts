@@ -9,7 +9,7 @@ import { useEnqueueWrite, usePendingWrites } from '../offline/useWrites';
 import type { StudyData } from './queries';
 
 export interface DeckRequests {
-  /** The number of sources whose cards are on their way. */
+  /** The number of sources whose cards are being generated. */
   pendingCount: number;
   /** Null unless a request or a generation failed. */
   errorMessage: string | null;

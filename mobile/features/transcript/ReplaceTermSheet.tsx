@@ -5,6 +5,7 @@ import type { Segment } from '@cuebook/core/transcript';
 import { createTermCorrections } from '@cuebook/core/transcriptEdits';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { FieldLabel } from '../../components/FormSheet';
 import { BottomSheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
@@ -59,8 +60,10 @@ export function ReplaceTermSheet({
         />
       }
     >
+      <FieldLabel>Misheard term</FieldLabel>
       <TextField
         label="Misheard term"
+        placeholder=""
         icon="search"
         value={term}
         onChangeText={setTerm}
@@ -69,8 +72,10 @@ export function ReplaceTermSheet({
         autoCorrect={false}
         autoFocus
       />
+      <FieldLabel>Correct term</FieldLabel>
       <TextField
         label="Correct term"
+        placeholder=""
         icon="edit"
         value={replacement}
         onChangeText={setReplacement}
@@ -80,7 +85,7 @@ export function ReplaceTermSheet({
       />
       {term.trim() !== '' && (
         <Text variant="footnote" color="textTertiary" numberOfLines={3} className="px-1">
-          {example ? `For example: “${example.text}”` : `Found in ${lineCount} to change.`}
+          {example ? `For example: “${example.text}”` : `Found in ${lineCount}.`}
         </Text>
       )}
     </BottomSheet>

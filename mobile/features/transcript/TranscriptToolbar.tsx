@@ -7,6 +7,7 @@ import { Toggle } from '../../components/ListRow';
 import { RoundButton } from '../../components/RoundButton';
 import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
+import { useIsNarrowScreen } from '../../theme/screenSize';
 import { openTranslateSheet } from '../navigation/navigation';
 import type { TranscriptSearch } from './useTranscriptSearch';
 
@@ -63,6 +64,7 @@ export function TranscriptToolbar({
   onShowSpeakers,
 }: TranscriptToolbarProps): ReactElement {
   const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const isNarrow = useIsNarrowScreen();
   const isSearching = isSearchOpen || search.query !== '';
   const hasActions = source.status === 'ready' && search.query === '';
   const speakersButton = hasActions && (
@@ -91,6 +93,7 @@ export function TranscriptToolbar({
             <Text variant="label" color="accent" numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {getLanguageName(source.targetLang)}
             </Text>
+            {!isNarrow && <Icon name="chevronDown" size={14} color="accent" />}
           </Pressable>
           <Toggle label="Bilingual" isOn={isBilingual} onChange={onBilingualChange} />
         </View>

@@ -105,7 +105,7 @@ function LanguageChoice({ source }: { source: Source }): ReactElement {
   return (
     <SheetScreen
       title={TITLE}
-      subtitle={`From ${sourceName} · Uses none of your minutes`}
+      subtitle={`From ${sourceName} · Uses no minutes`}
       onClose={goBack}
       footer={
         <>

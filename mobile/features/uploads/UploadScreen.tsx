@@ -96,6 +96,13 @@ function UploadDetails({ upload }: { upload: Upload }): ReactElement {
             onChangeMarks={(marks) => editUpload({ marks })}
           />
         )}
+        {isEditable && (
+          <SourceOptionsList
+            options={upload.options}
+            onChange={(options) => editUpload({ options })}
+            needsRecognition={upload.subtitlePath === null}
+          />
+        )}
         <GroupedList>
           {isRecording && (
             <ListRow icon="share" label="Share audio" onPress={() => shareRecording(upload)} />
@@ -110,18 +117,11 @@ function UploadDetails({ upload }: { upload: Upload }): ReactElement {
             onPress={() => setOpenSheet('delete')}
           />
         </GroupedList>
-        {isEditable && (
-          <SourceOptionsList
-            options={upload.options}
-            onChange={(options) => editUpload({ options })}
-            needsRecognition={upload.subtitlePath === null}
-          />
-        )}
       </ScrollView>
       {needsMinutes(upload) && (
         <View className="gap-1 px-4 pt-2">
           <Button label="Get more minutes" onPress={() => openMinutesPaywall(requiredMinutes)} />
-          <Button label="Try again" variant="plain" size="medium" onPress={retryUpload} />
+          <Button label="Retry" variant="plain" size="medium" onPress={retryUpload} />
         </View>
       )}
       <TextPromptSheet

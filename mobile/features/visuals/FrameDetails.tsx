@@ -19,7 +19,7 @@ export function FrameDetails({ item }: { item: FrameItem }): ReactElement {
   const spokenText = segments.map((segment) => segment.text).join(' ');
   const text = selectedText === 'shown' && frame.text ? frame.text : spokenText;
   return (
-    <View className="mx-4 h-[30%] min-h-[196px] overflow-hidden rounded-card bg-surface">
+    <View className="mx-4 h-[36%] min-h-[196px] overflow-hidden rounded-card bg-surface pb-2">
       <ScrollView key={frame.id} contentContainerClassName="gap-2.5 p-3.5">
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-2.5">
           <Text role="heading" variant="headline" className="mr-auto shrink">

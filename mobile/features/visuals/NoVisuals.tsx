@@ -8,7 +8,7 @@ import type { SourceTabProps } from '../source/sourceTab';
 const AUDIO_TEXT = {
   icon: 'waveform',
   title: 'This one is audio only',
-  message: 'Add a video, and its slides, diagrams and charts appear here.',
+  message: 'Slides, diagrams and charts appear here for videos.',
 } as const;
 
 const VIDEO_TEXT = {
@@ -27,11 +27,7 @@ export function NoVisuals({
   return (
     <ScrollView contentContainerStyle={{ paddingBottom }}>
       <EmptyState {...(isVideo ? VIDEO_TEXT : AUDIO_TEXT)}>
-        <Button
-          label="Play with the transcript"
-          variant="tinted"
-          onPress={() => showInTranscript(0)}
-        />
+        <Button label="Play and read along" variant="tinted" onPress={() => showInTranscript(0)} />
       </EmptyState>
     </ScrollView>
   );

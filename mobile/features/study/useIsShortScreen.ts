@@ -1,7 +1,0 @@
-import { useWindowDimensions } from 'react-native';
-
-const MIN_TALL_SCREEN_HEIGHT = 640;
-
-export function useIsShortScreen(): boolean {
-  return useWindowDimensions().height < MIN_TALL_SCREEN_HEIGHT;
-}
