@@ -1,4 +1,4 @@
-import type { Plan, User } from './user';
+import { getUsageDay, getUsageMonth, type Plan, type User } from './user';
 
 export type Meter = 'minutes' | 'podcasts' | 'chatMessages';
 
@@ -26,7 +26,7 @@ export function getBillableMinutes(durationSec: number): number {
 }
 
 export function getUsagePeriod(meter: Meter, nowMs: number): string {
-  return new Date(nowMs).toISOString().slice(0, meter === 'chatMessages' ? 10 : 7);
+  return meter === 'chatMessages' ? getUsageDay(nowMs) : getUsageMonth(nowMs);
 }
 
 export interface Usage {
@@ -53,8 +53,8 @@ export type UsageFields = Pick<User, (typeof METER_FIELDS)[Meter]['counter' | 'p
 /** The usage fields of `user` after rolling over to the current periods and adding `amount`. */
 export function addUsage(user: User, meter: Meter, amount: number, nowMs: number): UsageFields {
   const fields: UsageFields = {
-    usageMonth: getUsagePeriod('minutes', nowMs),
-    usageDay: getUsagePeriod('chatMessages', nowMs),
+    usageMonth: getUsageMonth(nowMs),
+    usageDay: getUsageDay(nowMs),
     minutesUsedThisMonth: getUsage(user, 'minutes', nowMs).used,
     podcastsUsedThisMonth: getUsage(user, 'podcasts', nowMs).used,
     chatMessagesUsedToday: getUsage(user, 'chatMessages', nowMs).used,

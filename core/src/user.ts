@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { languageCodeSchema, spokenLanguageSchema } from './languages';
-import { getUsagePeriod } from './plans';
 
 export const planSchema = z.enum(['free', 'pro']);
 export type Plan = z.infer<typeof planSchema>;
@@ -26,6 +25,14 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
+export function getUsageMonth(nowMs: number): string {
+  return new Date(nowMs).toISOString().slice(0, 7);
+}
+
+export function getUsageDay(nowMs: number): string {
+  return new Date(nowMs).toISOString().slice(0, 10);
+}
+
 /** The document of an account at its first sign-in. */
 export function createUser(id: string, email: string, nowMs: number): User {
   return {
@@ -34,10 +41,10 @@ export function createUser(id: string, email: string, nowMs: number): User {
     createdAt: nowMs,
     plan: 'free',
     planExpiresAt: null,
-    usageMonth: getUsagePeriod('minutes', nowMs),
+    usageMonth: getUsageMonth(nowMs),
     minutesUsedThisMonth: 0,
     podcastsUsedThisMonth: 0,
-    usageDay: getUsagePeriod('chatMessages', nowMs),
+    usageDay: getUsageDay(nowMs),
     chatMessagesUsedToday: 0,
     defaultLang: 'auto',
     defaultTargetLang: null,

@@ -29,7 +29,7 @@ describe('diarization error', () => {
     expect(scoreDiarization(reference, [createTurn('1', 0, 10)]).errorMs).toBe(3500);
   });
 
-  it('forgives a boundary that is off by less than 0.25 s', () => {
+  it('ignores a boundary that is off by less than 0.25 s', () => {
     const hypothesis = [createTurn('1', 0, 10.2), createTurn('2', 10.2, 14)];
     expect(scoreDiarization(reference, hypothesis).errorMs).toBe(0);
   });

@@ -28,7 +28,7 @@ export interface Sample {
  * Calls `render` unless a directory for the same `script` exists. The directory appears by an
  * atomic rename, so an interrupted or concurrent run never leaves a partial sample.
  */
-async function renderCached<Script>(
+async function renderSampleOnce<Script>(
   outputDirectory: string,
   script: Script,
   render: (script: Script, directory: string) => Promise<RenderedMedia>,
@@ -64,9 +64,9 @@ function getMediaFields(
 export async function generateSampleLibrary(outputDirectory: string): Promise<Sample[]> {
   await mkdir(outputDirectory, { recursive: true });
   const [lecture, meeting, interview] = await Promise.all([
-    renderCached(outputDirectory, lectureScript, renderLecture),
-    renderCached(outputDirectory, meetingScript, renderConversation),
-    renderCached(outputDirectory, interviewScript, renderConversation),
+    renderSampleOnce(outputDirectory, lectureScript, renderLecture),
+    renderSampleOnce(outputDirectory, meetingScript, renderConversation),
+    renderSampleOnce(outputDirectory, interviewScript, renderConversation),
   ]);
   const video = {
     videoId: SAMPLE_VIDEO_ID,

@@ -30,7 +30,7 @@ async function withStackDirectory<Result>(
 ): Promise<Result> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   const directory = await mkdtemp(join(OUTPUT_DIRECTORY, 'temporary-'));
-  // Exiting, unlike dying from the signal, runs the handler that stops the emulators.
+  // Exiting, unlike termination by the signal, runs the handler that stops the emulators.
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1));
   const result = await task(directory);
   await rm(directory, { recursive: true });

@@ -1,7 +1,6 @@
 import type { Section } from '../notes';
-import { findIndexAtTime } from '../time';
 import type { Segment } from '../transcript';
-import type { VisualFrame } from '../visuals';
+import { createFrameLocator, type VisualFrame } from '../visuals';
 
 /** Consecutive segments of one speaker, printed as one paragraph under one timestamp. */
 export interface Paragraph {
@@ -32,10 +31,10 @@ function groupFramesBySegment(
   segments: readonly Segment[],
   frames: readonly VisualFrame[],
 ): Map<number, VisualFrame[]> {
-  const midpoints = segments.map(({ startMs, endMs }) => ({ startMs: (startMs + endMs) / 2 }));
+  const locateFrame = createFrameLocator(segments);
   const framesByIndex = new Map<number, VisualFrame[]>();
   for (const frame of frames) {
-    const index = Math.min(findIndexAtTime(midpoints, frame.timeMs) + 1, segments.length - 1);
+    const index = Math.min(locateFrame(frame.timeMs), segments.length - 1);
     framesByIndex.set(index, [...(framesByIndex.get(index) ?? []), frame]);
   }
   return framesByIndex;
@@ -69,7 +68,7 @@ export function layOutTranscript(
     }
 
     const paragraph = scene.paragraphs.at(-1);
-    if (paragraph && !isNewSpeaker && hasRoomForSegment(paragraph, segment)) {
+    if (paragraph && !isNewSpeaker && canAppendSegment(paragraph, segment)) {
       paragraph.segments.push(segment);
     } else {
       scene.paragraphs.push({
@@ -82,7 +81,7 @@ export function layOutTranscript(
   return chapters;
 }
 
-function hasRoomForSegment(paragraph: Paragraph, segment: Segment): boolean {
+function canAppendSegment(paragraph: Paragraph, segment: Segment): boolean {
   const maxDurationMs =
     segment.translatedText === null
       ? MAX_PARAGRAPH_DURATION_MS

@@ -24,7 +24,7 @@ const FORMATTING =
 /** YouTube's rolling captions repeat each finished line in a cue of 10 ms. */
 const TRANSITION_CUE_MS = 50;
 
-function formatTimestamp([
+function formatWebVttTime([
   hours = '',
   minutes = '',
   seconds = '',
@@ -42,7 +42,7 @@ function convertToWebVtt(text: string): string {
   const convertedLines = lines.map((line, index) => {
     const timing = TIMING_LINE.exec(line);
     if (timing) {
-      return `\n${formatTimestamp(timing.slice(1, 5))} --> ${formatTimestamp(timing.slice(5))}`;
+      return `\n${formatWebVttTime(timing.slice(1, 5))} --> ${formatWebVttTime(timing.slice(5))}`;
     }
     if (DAMAGED_TIMING_LINE.test(line)) {
       throw createSubtitleError(

@@ -7,7 +7,7 @@ import { OUTPUT_DIRECTORY, SAMPLE_DIRECTORY } from '../../stack/paths';
 import type { Preview } from '../preview';
 import type { ScenarioContext } from '../scenario';
 
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
+function pressButtonContaining(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name }).last().click();
 }
 
@@ -15,7 +15,7 @@ function pressButton(page: Page, name: string | RegExp): Promise<void> {
 async function exportFile(page: Page, buttonName: string): Promise<void> {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    pressButton(page, buttonName),
+    pressButtonContaining(page, buttonName),
   ]);
   await download.saveAs(join(OUTPUT_DIRECTORY, 'exports', download.suggestedFilename()));
 }
@@ -28,12 +28,12 @@ async function captureFileExport({ page, capture, setOnline }: Preview): Promise
   await setOnline(true);
 
   await page.route('**/exports/render', () => undefined);
-  await pressButton(page, 'Export Word');
+  await pressButtonContaining(page, 'Export Word');
   await capture('export-progress');
-  await pressButton(page, 'Cancel');
+  await pressButtonContaining(page, 'Cancel');
 
   await page.route('**/exports/render', (route) => route.abort());
-  await pressButton(page, 'Export Word');
+  await pressButtonContaining(page, 'Export Word');
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await capture('export-error');
   await page.unroute('**/exports/render');
@@ -52,12 +52,12 @@ async function captureObsidian({ page, capture }: Preview): Promise<void> {
     await vault.getDirectoryHandle('.obsidian', { create: true });
     return vault;
   }; null`);
-  await pressButton(page, 'Save to Obsidian');
+  await pressButtonContaining(page, 'Save to Obsidian');
   await capture('obsidian-intro');
-  await pressButton(page, 'Choose vault folder');
+  await pressButtonContaining(page, 'Choose vault folder');
   await page.getByRole('heading', { name: 'Saved' }).waitFor();
   await capture('obsidian-saved');
-  await pressButton(page, 'Done');
+  await pressButtonContaining(page, 'Done');
 }
 
 /** Answers the app's requests to `path` with `body`, for states that only a fault produces. */
@@ -69,27 +69,27 @@ async function stubResponse(page: Page, path: string, body: object): Promise<voi
 
 async function captureNotion(preview: Preview): Promise<void> {
   const { page, capture, captureNarrow, setOnline, navigate, goBack } = preview;
-  await pressButton(page, 'Send to Notion');
+  await pressButtonContaining(page, 'Send to Notion');
   await page.getByRole('heading', { name: 'Your notes, in Notion' }).waitFor();
   await capture('notion-disconnected');
   await captureNarrow('notion-disconnected');
 
   const popup = page.waitForEvent('popup');
-  await pressButton(page, 'Connect Notion');
+  await pressButtonContaining(page, 'Connect Notion');
   await (await popup).getByRole('link', { name: 'Allow access' }).click();
   await page.getByRole('radio', { name: 'Course notes' }).waitFor();
   await capture('notion-pages');
   await page.getByRole('searchbox', { name: 'Search pages' }).fill('Recipes');
   await page.getByText('No page matches').waitFor();
   await capture('notion-pages-empty');
-  await pressButton(page, 'Clear search');
+  await pressButtonContaining(page, 'Clear search');
   await page.getByRole('radio', { name: 'Course notes' }).click();
   await page.getByRole('searchbox', { name: 'Search pages' }).waitFor({ state: 'hidden' });
   await capture('notion-ready');
 
   const sync = { status: 'sending', progress: 0.42, failure: null, pageUrl: null, sentAt: null };
   await stubResponse(page, '/notion/sync', { sync });
-  await pressButton(page, 'Send to Notion');
+  await pressButtonContaining(page, 'Send to Notion');
   await page.getByText('Sending 42%').waitFor();
   await capture('notion-sending');
   await page.unroute('**/notion/sync');
@@ -109,9 +109,9 @@ async function captureNotion(preview: Preview): Promise<void> {
   await navigate('/notion');
   await page.getByText("You're connected").waitFor();
   await capture('notion-connected');
-  await pressButton(page, 'Disconnect Notion');
+  await pressButtonContaining(page, 'Disconnect Notion');
   await capture('notion-disconnect');
-  await pressButton(page, /^Disconnect$/);
+  await pressButtonContaining(page, /^Disconnect$/);
   await page.getByRole('heading', { name: 'Your notes, in Notion' }).waitFor();
   await goBack();
 }

@@ -10,16 +10,13 @@ import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { generateSampleLibrary } from '../../samples/sampleLibrary';
 import { addSample, waitUntilProcessed } from '../../stack/addSource';
 import { SAMPLE_DIRECTORY } from '../../stack/paths';
+import { pressButton } from '../pressButton';
 import type { Preview } from '../preview';
 import type { ScenarioContext } from '../scenario';
 
 interface Scene extends Preview {
   address: SourceAddress;
   firestore: Firestore;
-}
-
-function pressButton({ page }: Scene, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
 }
 
 /** Holds a state that the server passes through too quickly, or only after a fault. */
@@ -40,19 +37,19 @@ async function captureOffline({ setOnline, capture }: Scene, name: string): Prom
 
 async function captureTranslation(scene: Scene): Promise<void> {
   const { page, capture, address } = scene;
-  await pressButton(scene, 'Translate');
+  await pressButton(scene.page, 'Translate');
   await page.getByText('Not available').first().waitFor();
   await page.getByRole('radio', { name: /^Spanish/ }).click();
   await capture('translate-full');
   await captureOffline(scene, 'translate-offline');
   await page.route('**/translation/start', (route) => route.abort());
-  await pressButton(scene, 'Translate into Spanish');
+  await pressButton(scene.page, 'Translate into Spanish');
   await page.getByText(/^We can't reach/).waitFor();
   await capture('translate-error');
   await scene.captureNarrow('translate-error');
   await page.unroute('**/translation/start');
 
-  await pressButton(scene, 'Translate into Spanish');
+  await pressButton(scene.page, 'Translate into Spanish');
   await page
     .getByText(/fotosíntesis/i)
     .first()
@@ -70,11 +67,11 @@ async function captureTranslation(scene: Scene): Promise<void> {
   await overwriteContent(scene, path, { status: 'failed' });
   await page.getByText(/^The translation stopped/).waitFor();
   await capture('translation-error');
-  await pressButton(scene, 'Retry');
-  await pressButton(scene, 'Change the translation language');
+  await pressButton(scene.page, 'Retry');
+  await pressButton(scene.page, 'Change the translation language');
   await page.getByText('Ready', { exact: true }).last().waitFor();
   await capture('translate-existing');
-  await pressButton(scene, 'Close');
+  await pressButton(scene.page, 'Close');
 }
 
 async function capturePodcast(scene: Scene): Promise<void> {
@@ -102,13 +99,13 @@ async function capturePodcast(scene: Scene): Promise<void> {
   await page.getByText("The podcast didn't finish").waitFor();
   await capture('podcast-error');
 
-  await pressButton(scene, 'Try again');
-  await pressButton(scene, /^Let's start with/);
-  await pressButton(scene, 'Pause podcast');
+  await pressButton(scene.page, 'Try again');
+  await pressButton(scene.page, /^Let's start with/);
+  await pressButton(scene.page, 'Pause podcast');
   await capture('podcast-full');
-  await pressButton(scene, /^That brings us to/);
+  await pressButton(scene.page, /^That brings us to/);
   await capture('podcast-following');
-  await pressButton(scene, 'Pause podcast');
+  await pressButton(scene.page, 'Pause podcast');
 
   const title =
     'How photosynthesis turns light, water and thin air into nearly all the food on Earth';

@@ -5,6 +5,7 @@ import type { Page } from 'playwright-core';
 import { generateSampleLibrary, type Sample } from '../../samples/sampleLibrary';
 import { SAMPLE_DIRECTORY } from '../../stack/paths';
 import type { TestAccount } from '../../stack/stackClient';
+import { pressButton } from '../pressButton';
 import type { Preview } from '../preview';
 import type { ScenarioContext } from '../scenario';
 
@@ -23,10 +24,6 @@ async function playSampleAsMicrophone(page: Page): Promise<void> {
     await audio.play();
     return audio.captureStream();
   })`);
-}
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
 }
 
 async function waitForElapsedSeconds(page: Page, seconds: number): Promise<void> {

@@ -11,7 +11,7 @@ export async function captureScreens({
   const preview = await openPreview(sampleAccount);
   const { page } = preview;
   const field = page.getByRole('searchbox', { name: 'Search everything' });
-  async function searchFor(query: string, expectedText: string | RegExp): Promise<void> {
+  async function submitQuery(query: string, expectedText: string | RegExp): Promise<void> {
     await field.fill(query);
     await field.press('Enter');
     await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
@@ -21,11 +21,11 @@ export async function captureScreens({
   await page.getByText('Find any moment').waitFor();
   await preview.capture('search-start');
 
-  await searchFor('blue light', /most strongly/);
+  await submitQuery('blue light', /most strongly/);
   await preview.capture('search-full');
   await preview.captureNarrow('search-full');
 
-  await searchFor('rubisco', 'Text on a slide');
+  await submitQuery('rubisco', 'Text on a slide');
   await page.getByRole('button', { name: 'Slides', exact: true }).click();
   await page.getByRole('button', { name: /^Slides \d/ }).waitFor();
   await page
@@ -35,9 +35,9 @@ export async function captureScreens({
   await preview.capture('search-slides');
   await page.getByRole('button', { name: 'All', exact: true }).last().click();
 
-  await searchFor('caffeine half life espresso', /No moment has all/);
+  await submitQuery('caffeine half life espresso', /No moment has all/);
   await preview.capture('search-partial');
-  await searchFor('quantum gravity', 'No results');
+  await submitQuery('quantum gravity', 'No results');
   await preview.capture('search-no-results');
 
   await field.fill('');
@@ -50,11 +50,11 @@ export async function captureScreens({
   await preview.capture('search-loading');
 
   await page.route(SEARCH_URL, (route) => route.abort());
-  await searchFor('melatonin', /only from this phone/);
+  await submitQuery('melatonin', /only from this phone/);
   await preview.capture('search-error');
 
   await preview.setOnline(false);
-  await searchFor('launch date', /The last topic/);
+  await submitQuery('launch date', /The last topic/);
   await preview.capture('search-offline');
 
   const emptyPreview = await openPreview(await createAccount());

@@ -1,5 +1,6 @@
 import { getUserCollectionPath } from '@cuebook/core/paths';
 import type { Deck } from '@cuebook/core/study';
+import { pressButton } from '../pressButton';
 import type { Preview } from '../preview';
 import type { ScenarioContext } from '../scenario';
 
@@ -11,14 +12,10 @@ const STUDY_COLLECTIONS = [
   'reviews',
 ] as const;
 
-function pressButton({ page }: Preview, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
 async function captureSheet(preview: Preview, name: string): Promise<void> {
   await preview.capture(name);
   await preview.captureNarrow(name);
-  await pressButton(preview, 'Close');
+  await pressButton(preview.page, 'Close');
 }
 
 /** Other scenarios share the sample account. */
@@ -68,27 +65,27 @@ async function captureDeckStates(
 async function captureSession({ sampleAccount }: ScenarioContext, preview: Preview): Promise<void> {
   const { page } = preview;
   async function gradeCard(): Promise<void> {
-    await pressButton(preview, 'Show answer');
-    await pressButton(preview, /^Good/);
+    await pressButton(preview.page, 'Show answer');
+    await pressButton(preview.page, /^Good/);
   }
 
   await preview.navigate(`/study?sourceId=${sampleAccount.lecture.id}`);
   await gradeCard();
   await gradeCard();
   await preview.capture('study-question');
-  await pressButton(preview, 'Show answer');
+  await pressButton(preview.page, 'Show answer');
   await page.getByRole('img', { name: /^Slide/ }).waitFor();
   await preview.capture('study-answer');
   await preview.captureNarrow('study-answer');
-  await pressButton(preview, /^Play from/);
+  await pressButton(preview.page, /^Play from/);
   await captureSheet(preview, 'study-replay');
-  await pressButton(preview, 'Study options');
+  await pressButton(preview.page, 'Study options');
   await preview.capture('study-menu');
-  await pressButton(preview, 'Edit this card');
+  await pressButton(preview.page, 'Edit this card');
   await page.getByLabel('Question').waitFor();
   await captureSheet(preview, 'study-edit');
-  await pressButton(preview, 'Study options');
-  await pressButton(preview, /^All cards/);
+  await pressButton(preview.page, 'Study options');
+  await pressButton(preview.page, /^All cards/);
   await page
     .getByText(/^Due in/)
     .first()
@@ -98,13 +95,13 @@ async function captureSession({ sampleAccount }: ScenarioContext, preview: Previ
   await preview.goBack();
   await preview.capture('library-due');
 
-  await pressButton(preview, /^Study, /);
+  await pressButton(preview.page, /^Study, /);
   await page.getByText(/^Card 1 of/).waitFor();
   while (await page.getByText(/^Card \d+ of/).isVisible()) await gradeCard();
   await preview.capture('study-finished');
   await preview.captureNarrow('study-finished');
-  await pressButton(preview, 'Done');
-  await pressButton(preview, 'Study');
+  await pressButton(preview.page, 'Done');
+  await pressButton(preview.page, 'Study');
   await preview.capture('study-caught-up');
   await preview.goBack();
 }
@@ -119,17 +116,17 @@ async function captureAnnotations(
     .getByText(/^We have three things/)
     .last()
     .click();
-  await pressButton(preview, 'Highlight or add a note');
+  await pressButton(preview.page, 'Highlight or add a note');
   await page.getByLabel('Note', { exact: true }).fill('Use this as the agenda for Thursday');
   await preview.capture('bookmark-edit');
-  await pressButton(preview, 'Save');
+  await pressButton(preview.page, 'Save');
   await preview.capture('transcript-bookmark');
 
   await page.getByRole('tab', { name: 'Summary' }).click();
   await page.getByRole('checkbox').nth(1).click();
   await page.getByText('Action items').evaluate((heading) => heading.scrollIntoView());
   await preview.capture('summary-annotations');
-  await pressButton(preview, /^Move the calendar step/);
+  await pressButton(preview.page, /^Move the calendar step/);
   await captureSheet(preview, 'action-item-edit');
 }
 

@@ -1,11 +1,10 @@
 import { MINUTE_MS, SECOND_MS } from '@cuebook/core/time';
 import type { NotionSettings } from '@cuebook/functions/ports/notion';
 import express, { type ErrorRequestHandler, type RequestHandler } from 'express';
-import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
-import type { AddressInfo } from 'node:net';
 import { z, ZodError } from 'zod';
+import { startHttpServer, type HttpServer } from '../httpServer';
 import { createContentRoutes } from './contentRoutes';
 import { CLIENT_ID, CLIENT_SECRET, createOauthRoutes } from './oauthRoutes';
 import { MAX_BODY_SIZE_BYTES } from './requestSchemas';
@@ -93,7 +92,7 @@ export async function startNotionServer(options: NotionServerOptions): Promise<N
       ? JSON.parse(await readFile(statePath, 'utf8'))
       : createWorkspace();
   const faults = { getFault: () => undefined };
-  const server = express()
+  const app = express()
     .get('/pages/:id', (request, response) => {
       response.send(renderNotionPage(workspace, getBlock(workspace, request.params.id)));
     })
@@ -102,20 +101,16 @@ export async function startNotionServer(options: NotionServerOptions): Promise<N
     .use('/v1', createRateLimiter(options.rateLimit ?? DEFAULT_RATE_LIMIT))
     .use(
       '/v1',
-      createContentRoutes(workspace, () => options.publicUrl ?? url),
+      createContentRoutes(workspace, () => options.publicUrl ?? server.url),
     )
-    .use(sendError)
-    .listen(port, host);
-  await once(server, 'listening');
-  const url: string = `http://${host}:${(server.address() as AddressInfo).port}`;
+    .use(sendError);
+  const server: HttpServer = await startHttpServer(app, { host, port });
   return {
-    url,
+    url: server.url,
     workspace,
     faults,
     async stop() {
-      server.close();
-      server.closeAllConnections();
-      await once(server, 'close');
+      await server.stop();
       if (statePath) await writeFile(statePath, JSON.stringify(workspace));
     },
   };

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { punctuateWords } from './punctuateWords';
 
 /** A number in `script` is a pause in milliseconds. */
-function punctuate(script) {
+function punctuateScript(script) {
   let timeMs = 0;
   const words = script.split(' ').flatMap((text) => {
     timeMs += Number(text) || 300;
@@ -13,19 +13,19 @@ function punctuate(script) {
 
 describe('punctuateWords', () => {
   it('ends a sentence at a long pause and a clause at a short one', () => {
-    expect(punctuate("well 250 i think it is ready 600 i'm glad")).toEqual([
+    expect(punctuateScript("well 250 i think it is ready 600 i'm glad")).toEqual([
       'Well, I think it is ready.',
       "I'm glad.",
     ]);
   });
 
   it('does not end a sentence at a hesitation', () => {
-    expect(punctuate('we should look at the 900 budget')).toEqual([
+    expect(punctuateScript('we should look at the 900 budget')).toEqual([
       'We should look at the budget.',
     ]);
   });
 
   it('ends a sentence that has no pause after 45 words', () => {
-    expect(punctuate(Array(50).fill('word').join(' '))).toHaveLength(2);
+    expect(punctuateScript(Array(50).fill('word').join(' '))).toHaveLength(2);
   });
 });

@@ -6,7 +6,8 @@ import type { SpeechRecognizer } from '@cuebook/functions/ports/speechRecognizer
 import { Router } from 'express';
 import multer from 'multer';
 import { z } from 'zod';
-import { startModelApi, type ListenAddress, type ModelApi } from '../modelApi';
+import type { HttpServer, ListenAddress } from '../httpServer';
+import { startModelApi } from '../modelApi';
 import { getPocketsphinxLanguages, recognizeWords } from './pocketsphinx';
 import { punctuateWords } from './punctuateWords';
 
@@ -18,7 +19,7 @@ const requestSchema = z.object({
 });
 
 /** An OpenAI-compatible transcription server over pocketsphinx. It treats all speech as English. */
-export function startRecognizerServer(address: ListenAddress): Promise<ModelApi> {
+export function startRecognizerServer(address: ListenAddress): Promise<HttpServer> {
   const router = Router();
   router.post('/audio/transcriptions', multer().single('file'), async (request, response) => {
     const { file } = requestSchema.parse(request);

@@ -1,9 +1,8 @@
 import type { ObjectStorage } from '@cuebook/functions/ports/objectStorage';
 import express, { type ErrorRequestHandler, type Request, type Response } from 'express';
-import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
-import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
+import { startHttpServer } from '../httpServer';
 import {
   BODY_FILE_NAME,
   CONTENT_TYPE_FILE_NAME,
@@ -101,18 +100,15 @@ export async function startStorageServer(options: StorageServerOptions): Promise
     return receivePart(grant, request, response);
   }
 
-  const server = express().use(handleRequest, sendError).listen(port, host);
-  await once(server, 'listening');
-  const url = `http://${host}:${(server.address() as AddressInfo).port}`;
+  const { url, stop } = await startHttpServer(express().use(handleRequest, sendError), {
+    host,
+    port,
+  });
   return {
     url,
     storage: createDiskStorage({ directory, secret, publicUrl: options.publicUrl ?? url }),
     faults,
     receivedPartNumbers,
-    async stop() {
-      server.close();
-      server.closeAllConnections();
-      await once(server, 'close');
-    },
+    stop,
   };
 }

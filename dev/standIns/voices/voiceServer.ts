@@ -8,7 +8,8 @@ import express, { Router } from 'express';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { z } from 'zod';
-import { startModelApi, type ListenAddress, type ModelApi } from '../modelApi';
+import type { HttpServer, ListenAddress } from '../httpServer';
+import { startModelApi } from '../modelApi';
 import { withTemporaryDirectory } from '@cuebook/functions/media/temporaryDirectory';
 
 const FLITE_VOICES: Record<Voice, string> = { A: 'slt', B: 'rms' };
@@ -49,7 +50,7 @@ async function runEspeak(text: string, voice: Voice, language: LanguageCode): Pr
 }
 
 /** An OpenAI-compatible speech server over flite for English and espeak-ng for other languages. */
-export function startVoiceServer(address: ListenAddress): Promise<ModelApi> {
+export function startVoiceServer(address: ListenAddress): Promise<HttpServer> {
   const router = Router().post('/audio/speech', express.json(), async (request, response) => {
     const { input, voice: voiceName } = requestSchema.parse(request.body);
     const [language, voice] = voiceName;

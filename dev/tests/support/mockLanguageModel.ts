@@ -1,6 +1,6 @@
 import { createOpenAiLanguageModel } from '@cuebook/functions/adapters/openAiLanguageModel';
 import express from 'express';
-import { once } from 'node:events';
+import { startHttpServer } from '../../standIns/httpServer';
 
 function sendEvents(response, events) {
   response.type('text/event-stream');
@@ -43,7 +43,7 @@ function sendReply(response, reply, isStream) {
  */
 export async function startMockLanguageModel(createReply, adapterOptions = {}) {
   const requests = [];
-  const server = express()
+  const app = express()
     .use(express.json({ limit: '8mb' }))
     .post('/v1/chat/completions', async ({ body, headers }, response) => {
       const request = {
@@ -56,10 +56,9 @@ export async function startMockLanguageModel(createReply, adapterOptions = {}) {
       };
       requests.push(request);
       sendReply(response, await createReply(request), body.stream);
-    })
-    .listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const url = `http://127.0.0.1:${server.address().port}/v1`;
+    });
+  const server = await startHttpServer(app);
+  const url = `${server.url}/v1`;
   return {
     url,
     requests,
@@ -72,10 +71,6 @@ export async function startMockLanguageModel(createReply, adapterOptions = {}) {
       initialBackoffMs: 1,
       ...adapterOptions,
     }),
-    async stop() {
-      server.closeAllConnections();
-      server.close();
-      await once(server, 'close');
-    },
+    stop: server.stop,
   };
 }

@@ -9,11 +9,10 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import type { z } from 'zod';
 import { PROJECT_ID } from '../../stack/stackAddresses';
 import { createApiCaller, exchangeCustomToken } from '../../stack/stackClient';
+import { startHttpServer } from '../../standIns/httpServer';
 import { createInMemoryTaskQueue } from './inMemoryTaskQueue';
 
 /**
@@ -53,11 +52,8 @@ export async function startTestServer(
     () => context,
     modules.flatMap((module) => module.routes ?? []),
   );
-  const httpServer = express()
-    .use(express.json({ limit: '32mb' }), api)
-    .listen(0, '127.0.0.1');
-  await once(httpServer, 'listening');
-  const apiUrl = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
+  const httpServer = await startHttpServer(express().use(express.json({ limit: '32mb' }), api));
+  const apiUrl = httpServer.url;
 
   const callApi = <Request extends z.ZodType, Response extends z.ZodType>(
     endpoint: Endpoint<Request, Response>,
@@ -88,8 +84,7 @@ export async function startTestServer(
       };
     },
     async stop() {
-      httpServer.closeAllConnections();
-      httpServer.close();
+      await httpServer.stop();
       await Promise.all([deleteApp(firestoreApp), deleteApp(authApp)]);
     },
   };

@@ -3,7 +3,6 @@ import { detectScenes } from '@cuebook/functions/analysis/visuals/detectScenes';
 import { probeVideoStream } from '@cuebook/functions/analysis/visuals/videoStream';
 import { execa } from 'execa';
 import express from 'express';
-import { once } from 'node:events';
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -14,6 +13,7 @@ import { computeSlideMetrics, countSlideMatches } from '../../eval/slideMetrics'
 import { drawMassChart } from '../../samples/slides/charts';
 import { drawCalvinCycle } from '../../samples/slides/diagrams';
 import { drawBulletSlide } from '../../samples/slides/textSlides';
+import { startHttpServer } from '../../standIns/httpServer';
 
 const PROGRAMS = { ffmpegPath: 'ffmpeg', ffprobePath: 'ffprobe' };
 const LECTURE = { durationSec: 60, slideCount: 5 };
@@ -26,17 +26,16 @@ let fileServer;
 
 beforeAll(async () => {
   directory = await mkdtemp(join(tmpdir(), 'cuebook-visuals-test-'));
-  fileServer = express().use(express.static(directory)).listen(0, '127.0.0.1');
-  await once(fileServer, 'listening');
+  fileServer = await startHttpServer(express().use(express.static(directory)));
 });
 
 afterAll(async () => {
-  fileServer.close();
+  await fileServer.stop();
   await rm(directory, { recursive: true });
 });
 
 function getInput(fileName, durationSec) {
-  const inputUrl = `http://127.0.0.1:${fileServer.address().port}/${fileName}`;
+  const inputUrl = `${fileServer.url}/${fileName}`;
   return { programs: PROGRAMS, inputUrl, durationMs: durationSec * 1000 };
 }
 

@@ -4,9 +4,9 @@ import { getCardCount, getDurationMs, getPartCount } from '../analysis/text/note
 import type { CardGenerator } from '../ports/cardGenerator';
 import type { LanguageModel } from '../ports/languageModel';
 import { createCardPrompt } from './prompts/cardPrompts';
+import { mapRequests } from './mapRequests';
 import {
   keepSupportedItems,
-  mapRequests,
   requireCitations,
   segmentIdsSchema,
   splitIntoParts,

@@ -22,10 +22,10 @@ import type {
   TranscriptInput,
 } from '../ports/noteGenerator';
 import { createCondensePrompt, createPartNotesPrompt } from './prompts/notePrompts';
+import { mapRequests } from './mapRequests';
 import {
   getInputTokenBudget,
   keepSupportedItems,
-  mapRequests,
   requireCitations,
   segmentIdsSchema,
   splitIntoParts,
@@ -68,7 +68,7 @@ function removeRepeats<Item extends Statement>(items: Item[]): Item[] {
 }
 
 /** At most `count` items at even intervals, always with the last. */
-function sampleEvenly<Item>(items: Item[], count: number): Item[] {
+function selectEvenlyWithLast<Item>(items: Item[], count: number): Item[] {
   const getBucket = (index: number): number => Math.floor((index * count) / items.length);
   return items.filter((_, index) => getBucket(index + 1) > getBucket(index));
 }
@@ -108,8 +108,8 @@ async function draftPartNotes(
   // Models exceed requested counts; a margin keeps what a dense part needs.
   return {
     ...notes,
-    keyPoints: sampleEvenly(keepSupportedItems(notes.keyPoints, part), keyPointCount + 2),
-    topics: sampleEvenly(keepSupportedItems(notes.topics, part), topicCount + 1),
+    keyPoints: selectEvenlyWithLast(keepSupportedItems(notes.keyPoints, part), keyPointCount + 2),
+    topics: selectEvenlyWithLast(keepSupportedItems(notes.topics, part), topicCount + 1),
     insights: keepSupportedItems(notes.insights, part).slice(0, 1),
     actionItems: keepSupportedItems(notes.actionItems, part).slice(0, MAX_PART_ACTION_ITEM_COUNT),
   };
@@ -177,7 +177,7 @@ async function draftNotes(job: NoteJob): Promise<NoteDraft> {
   return {
     overview: overview.gist,
     keyPoints: removeRepeats(parts.flatMap((part) => part.keyPoints)),
-    insights: sampleEvenly(insights, getInsightCount(durationMs)),
+    insights: selectEvenlyWithLast(insights, getInsightCount(durationMs)),
     actionItems: removeRepeats(parts.flatMap((part) => part.actionItems)).map((item) =>
       createActionItem(item, transcript.speakers),
     ),

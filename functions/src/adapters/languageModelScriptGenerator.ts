@@ -7,10 +7,10 @@ import { estimateTokenCount } from '../analysis/text/tokenBudget';
 import type { LanguageModel } from '../ports/languageModel';
 import type { ScriptGenerator, ScriptLine } from '../ports/scriptGenerator';
 import { createDialoguePrompt } from './prompts/podcastPrompts';
+import { mapRequests } from './mapRequests';
 import {
   getInputTokenBudget,
   keepSupportedItems,
-  mapRequests,
   requireCitations,
   segmentIdsSchema,
 } from './transcriptParts';

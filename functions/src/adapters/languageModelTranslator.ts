@@ -4,7 +4,7 @@ import { splitByTokenBudget } from '../analysis/text/tokenBudget';
 import type { LanguageModel } from '../ports/languageModel';
 import type { TranslationRequest, Translator } from '../ports/translator';
 import { createTranslationPrompt } from './prompts/translationPrompts';
-import { mapRequests } from './transcriptParts';
+import { mapRequests } from './mapRequests';
 
 /** A translation into Thai or Hindi can take three times the tokens of its input. */
 const INPUT_CONTEXT_SHARE = 0.2;

@@ -1,5 +1,4 @@
 import { getSpeakerName, type StoredSegment } from '@cuebook/core/transcript';
-import pLimit from 'p-limit';
 import { z } from 'zod';
 import { getDurationMs } from '../analysis/text/noteLengths';
 import { estimateTokenCount, splitByTokenBudget } from '../analysis/text/tokenBudget';
@@ -13,8 +12,6 @@ const OUTPUT_CONTEXT_SHARE = 0.25;
 const MAX_INPUT_TOKEN_COUNT = 6000;
 const SLIDE_INPUT_SHARE = 0.15;
 const MAX_TITLE_LENGTH = 100;
-/** Per source, so that a long one leaves room in the adapter's queue for the others. */
-const MAX_PENDING_REQUESTS = 4;
 /** A reply with a larger share of items without a valid citation is requested again. */
 const MAX_UNSUPPORTED_SHARE = 1 / 3;
 
@@ -119,17 +116,4 @@ export function requireCitations<Output>(
     const unsupportedCount = items.length - keepSupportedItems(items, part).length;
     return unsupportedCount <= MAX_UNSUPPORTED_SHARE * items.length;
   }, 'segmentIds must be copied from the given lines');
-}
-
-/** Like `Promise.all` with a bound, but starts no further request once one has failed. */
-export async function mapRequests<Item, Result>(
-  items: Item[],
-  sendRequest: (item: Item) => Promise<Result>,
-): Promise<Result[]> {
-  const limitConcurrency = pLimit(MAX_PENDING_REQUESTS);
-  try {
-    return await limitConcurrency.map(items, sendRequest);
-  } finally {
-    limitConcurrency.clearQueue();
-  }
 }

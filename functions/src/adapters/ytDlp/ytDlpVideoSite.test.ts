@@ -90,7 +90,7 @@ test('classifies by the error, not by earlier warnings', async () => {
   await expect(site.getMetadata(VIDEO)).rejects.toMatchObject({ code: 'source_unavailable' });
 });
 
-test('does not blame the video for a format that yt-dlp cannot get', async () => {
+test('does not report source_unavailable for a format that yt-dlp cannot get', async () => {
   const stderr = 'ERROR: [youtube] id: Requested format is not available.';
   const site = await createSite({ stderr, exitCode: 1 });
   await expect(site.getMetadata(VIDEO)).rejects.toMatchObject({ name: 'ExecaError' });
@@ -120,7 +120,7 @@ test('streams a track', async () => {
   expect(await text(site.downloadTrack(VIDEO, 'audio'))).toBe('media bytes');
 });
 
-test('fails the stream when a download breaks off', async () => {
+test('fails the stream when a download is interrupted', async () => {
   const site = await createSite({ stdout: 'media', stderr: 'ERROR: HTTP Error 429', exitCode: 1 });
   await expect(text(site.downloadTrack(VIDEO, 'video'))).rejects.toMatchObject({
     code: 'site_blocked',

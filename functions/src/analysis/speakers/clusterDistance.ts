@@ -31,7 +31,7 @@ function measureMeanDistance(first: Gaussian, second: Gaussian, covariance: Matr
 }
 
 /**
- * How far a cluster strays from its speaker's voice by chance. Little speech gives a noisy
+ * The expected deviation of a cluster from its speaker's voice. Little speech gives a noisy
  * estimate, and a few short turns picked from a long recording can share sounds, not a speaker.
  */
 function estimateChanceDeviation(cluster: VoiceCluster, totalFrameCount: number): number {

@@ -36,7 +36,7 @@ function createPieces(blocks: BlockStatistics[]): FrameStatistics[] {
 }
 
 /** Reassigns every block to its most likely cluster. A cluster that keeps no block disappears. */
-function resegment(
+function reassignBlocks(
   blocks: BlockStatistics[],
   clusters: FrameStatistics[],
   prior: Matrix,
@@ -84,7 +84,7 @@ export function findVoices(blocks: BlockStatistics[], speakerCount: number | nul
   );
   const seeds = createSeedClusters(selectEvenly(pieces, MAX_SEED_PIECE_COUNT), prior, seedCount);
 
-  let clusters = resegment(blocks, seeds, prior);
+  let clusters = reassignBlocks(blocks, seeds, prior);
   const mergedDistances: number[] = [];
   while (clusters.length > minCount) {
     const { pair, distance } = findClosestPair(clusters);
@@ -92,7 +92,11 @@ export function findVoices(blocks: BlockStatistics[], speakerCount: number | nul
     mergedDistances.push(distance);
     const others = clusters.filter((cluster) => !pair.includes(cluster));
     const merged = sumStatistics(pair.map(({ statistics }) => statistics));
-    clusters = resegment(blocks, [merged, ...others.map(({ statistics }) => statistics)], prior);
+    clusters = reassignBlocks(
+      blocks,
+      [merged, ...others.map(({ statistics }) => statistics)],
+      prior,
+    );
   }
   if (speakerCount !== null) return clusters;
   return clusters.filter((cluster) => !isRecurringSound(cluster, countFrames(clusters)));

@@ -15,7 +15,7 @@ export interface Gaussian {
   logDeterminant: number;
 }
 
-/** The weight of the prior covariance, in frames. It steadies the estimate for a few seconds of speech. */
+/** The weight of the prior covariance, in frames. It stabilizes the estimate for a few seconds of speech. */
 export const PRIOR_FRAME_COUNT = 150;
 
 function getTriangleIndex(row: number, column: number): number {

@@ -20,7 +20,7 @@ export interface SpeechAudio {
   restoreInterval(interval: Interval): Interval;
 }
 
-/** Shortens every stretch without speech to twice `PADDING_MS`. */
+/** Shortens every interval without speech to twice `PADDING_MS`. */
 export function extractSpeechAudio(samples: Int16Array, speechRegions: Interval[]): SpeechAudio {
   let durationMs = 0;
   const spans = padIntervals(speechRegions, PADDING_MS, getSamplesDurationMs(samples)).map(

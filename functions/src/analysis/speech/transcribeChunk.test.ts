@@ -6,7 +6,7 @@ const CHUNK_START_MS = 600_000;
 const LOOP = [{ startMs: 1000, endMs: 9000, text: 'Thanks for watching. '.repeat(8) }];
 
 /** `regions` holds `[startMs, endMs]` relative to a chunk of 100 seconds. */
-async function transcribe(regions, createSegments, language = 'auto') {
+async function transcribeRegions(regions, createSegments, language = 'auto') {
   const recognizeSpeech = vi.fn(async (samples) => ({
     language: 'de',
     segments: createSegments(samples.length / 16, recognizeSpeech.mock.calls.length),
@@ -32,12 +32,12 @@ async function transcribe(regions, createSegments, language = 'auto') {
 
 describe('transcribeAudioChunk', () => {
   it('sends nothing when no one speaks', async () => {
-    const result = await transcribe([], () => LOOP);
+    const result = await transcribeRegions([], () => LOOP);
     expect(result).toMatchObject({ language: null, sentences: [], requests: [] });
   });
 
   it('leaves long pauses out of the request', async () => {
-    const { requests } = await transcribe(
+    const { requests } = await transcribeRegions(
       [
         [10_000, 12_000],
         [80_000, 83_000],
@@ -48,7 +48,7 @@ describe('transcribeAudioChunk', () => {
   });
 
   it('gives text after a removed pause its time in the source', async () => {
-    const { sentences } = await transcribe(
+    const { sentences } = await transcribeRegions(
       [
         [10_000, 12_000],
         [80_000, 83_000],
@@ -65,7 +65,7 @@ describe('transcribeAudioChunk', () => {
   });
 
   it('drops text that lies outside the speech', async () => {
-    const { texts } = await transcribe([[0, 2000]], () => [
+    const { texts } = await transcribeRegions([[0, 2000]], () => [
       { startMs: 0, endMs: 2000, text: 'Spoken.' },
       { startMs: 2100, endMs: 30_000, text: 'Subtitles by the community.' },
     ]);
@@ -73,7 +73,7 @@ describe('transcribeAudioChunk', () => {
   });
 
   it('regroups segments into sentences', async () => {
-    const { texts } = await transcribe([[0, 9000]], () => [
+    const { texts } = await transcribeRegions([[0, 9000]], () => [
       { startMs: 0, endMs: 4000, text: 'Rivers carry sand. They build' },
       { startMs: 4000, endMs: 9000, text: 'new land at the coast.' },
     ]);
@@ -84,11 +84,11 @@ describe('transcribeAudioChunk', () => {
     ['auto', 'de'],
     ['en', 'en'],
   ])('with the language %s, reports %s', async (requested, expected) => {
-    expect((await transcribe([[0, 2000]], () => [], requested)).language).toBe(expected);
+    expect((await transcribeRegions([[0, 2000]], () => [], requested)).language).toBe(expected);
   });
 
   it('replaces looping output with that of shorter requests', async () => {
-    const { texts } = await transcribe([[0, 50_000]], (durationMs, requestNumber) =>
+    const { texts } = await transcribeRegions([[0, 50_000]], (durationMs, requestNumber) =>
       durationMs > 30_000
         ? LOOP
         : [{ startMs: 0, endMs: durationMs, text: `Part ${requestNumber}.` }],
@@ -97,21 +97,21 @@ describe('transcribeAudioChunk', () => {
   });
 
   it('stores a phrase once when one window still loops', async () => {
-    const { texts } = await transcribe([[0, 20_000]], (durationMs, requestNumber) =>
+    const { texts } = await transcribeRegions([[0, 20_000]], (durationMs, requestNumber) =>
       requestNumber <= 2 ? LOOP : [{ startMs: 0, endMs: durationMs, text: 'The rest.' }],
     );
     expect(texts).toEqual(['Thanks for watching.', 'The rest.']);
   });
 
   it('fails when every window loops', async () => {
-    await expect(transcribe([[0, 20_000]], () => LOOP)).rejects.toThrow('loops in all 2');
+    await expect(transcribeRegions([[0, 20_000]], () => LOOP)).rejects.toThrow('loops in all 2');
   });
 
   it('returns increasing times within the chunk for unordered and overlapping segments', async () => {
     const interval = fc.tuple(fc.nat(120_000), fc.integer({ min: 1, max: 20_000 }));
     await fc.assert(
       fc.asyncProperty(fc.array(interval), async (intervals) => {
-        const { sentences } = await transcribe(
+        const { sentences } = await transcribeRegions(
           [
             [5000, 30_000],
             [60_000, 95_000],

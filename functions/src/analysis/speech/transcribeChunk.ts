@@ -74,7 +74,7 @@ async function recognizeWithoutLoops(
 }
 
 /** Narrows a segment to the speech within it, or drops it. */
-function fitToSpeech(segment: TimedText, speechRegions: Interval[]): TimedText[] {
+function trimSegmentToSpeech(segment: TimedText, speechRegions: Interval[]): TimedText[] {
   const regions = speechRegions.filter((region) => getOverlapMs(region, segment) > 0);
   const [first, last] = [regions[0], regions.at(-1)];
   if (!first || !last) return [];
@@ -100,7 +100,7 @@ export async function transcribeAudioChunk(
   const recognition = await recognizeWithoutLoops(recognizer, speech.samples, language);
   const cues = recognition.segments
     .filter((segment) => hasEnoughSpeech(segment, speech.regions))
-    .flatMap((segment) => fitToSpeech(segment, speech.regions))
+    .flatMap((segment) => trimSegmentToSpeech(segment, speech.regions))
     .map((segment) => ({
       ...shiftInterval(speech.restoreInterval(segment), startMs),
       lines: [{ text: segment.text, speakerName: undefined, startsTurn: false }],

@@ -21,7 +21,7 @@ const ENGLISH_TASK_PATTERN =
   /^(?:send|e-?mail|write|draft|prepare|schedule|book|call(?! out| it| th)|contact|check|confirm|update|fix|review|follow up|look into|find out|set up|arrange|organi[sz]e|circulate|submit|order|finish(?! this meeting)|investigate|work on|be working on|take care of|get back to|reach out|talk to|speak to|post|publish|upload|provide|invite|file)\b/i;
 const ENGLISH_NARRATION_PATTERN =
   /^(?:not|never|continue|be(?! working)|see|say|tell you|show|explain|talk about|think|imagine|guess|know|understand|remember|believe|come|go (?:through|over|back)|start|give you|cover|discuss|mention)\b/i;
-const ENGLISH_AFTERTHOUGHT_PATTERN =
+const ENGLISH_TRAILING_CLAUSE_PATTERN =
   /(?:,| and,?| so| but| because)+ (?:obviously, )?(?:I|we|you|if|it|that's|there)\b.*$/;
 const ENGLISH_ADVERBS =
   '(?:(?:just|also|then|please|definitely|certainly|probably|try (?:to|and)|go ahead and) )*';
@@ -95,7 +95,7 @@ function createEnglishTaskFinder(
       const task = text
         .slice(match.index + match[0].length)
         .replace(adverbPattern, '')
-        .replace(ENGLISH_AFTERTHOUGHT_PATTERN, '')
+        .replace(ENGLISH_TRAILING_CLAUSE_PATTERN, '')
         .replace(/(?:,? please)?[.?!]*$/, '');
       if (
         ENGLISH_NARRATION_PATTERN.test(task) ||

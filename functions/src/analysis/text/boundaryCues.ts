@@ -1,6 +1,7 @@
 import type { LanguageCode } from '@cuebook/core/languages';
-import { findIndexAtTime, SECOND_MS } from '@cuebook/core/time';
+import { SECOND_MS } from '@cuebook/core/time';
 import type { StoredSegment } from '@cuebook/core/transcript';
+import { createFrameLocator } from '@cuebook/core/visuals';
 import { getCuePattern } from './cues';
 
 /** Log odds that a segment with the cue starts a section. */
@@ -36,11 +37,7 @@ export function scoreBoundaryCues(
   const transitionPattern = getCuePattern('transition', language);
   const courtesyPattern = getCuePattern('courtesy', language);
   const turnEndsMs = findTurnEnds(segments);
-  // A slide belongs to the first segment that is mostly spoken after it appears.
-  const midpoints = segments.map(({ startMs, endMs }) => ({ startMs: (startMs + endMs) / 2 }));
-  const slideIndexes = new Set(
-    slideTimesMs.map((timeMs) => findIndexAtTime(midpoints, timeMs) + 1),
-  );
+  const slideIndexes = new Set(slideTimesMs.map(createFrameLocator(segments)));
 
   return segments.map(({ text, startMs, speakerId }, index) => {
     const previous = segments[index - 1];

@@ -12,7 +12,7 @@ import { countTerms, createFormScorer, scoreContent } from './sentenceScores';
 /** A card is read months later without its context, so its sentence must be cleaner than a note's. */
 const MIN_FORM_SCORE = 0.65;
 /** Content words that must remain beside the blank to point to the answer. */
-const MIN_CLUE_COUNT = 3;
+const MIN_CONTEXT_WORD_COUNT = 3;
 const MIN_ANSWER_SPECIFICITY = 0.45;
 const DEFINED_TERM_BOOST = 1.5;
 const COMPOUND_BOOST = 1.3;
@@ -25,7 +25,7 @@ interface Cloze {
   score: number;
 }
 
-/** True when the rest of the sentence has enough clues and does not give the answer away. */
+/** True when the rest of the sentence has enough content words and does not reveal the answer. */
 function isAnswerable(
   phrase: KeyPhrase,
   { sentence, start, end, isComplete }: PhraseOccurrence,
@@ -37,7 +37,7 @@ function isAnswerable(
     !/\w\.$/.test(sentence.text.slice(0, start)) &&
     !/^\.\w/.test(sentence.text.slice(end)) &&
     !otherWords.some(({ term }) => phrase.terms.includes(term)) &&
-    sentence.termWeights.size - phrase.terms.length >= MIN_CLUE_COUNT
+    sentence.termWeights.size - phrase.terms.length >= MIN_CONTEXT_WORD_COUNT
   );
 }
 

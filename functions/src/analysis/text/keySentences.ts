@@ -120,12 +120,12 @@ export function selectKeySentences(transcript: AnalyzedTranscript): KeySentences
   function selectOverview(): Sentence[] {
     const firstStartMs = sentences[0]?.startMs ?? 0;
     function getBoost({ startMs, text }: Sentence): number {
-      const earliness = Math.exp((-5 * (startMs - firstStartMs)) / Math.max(1, durationMs));
+      const positionDecay = Math.exp((-5 * (startMs - firstStartMs)) / Math.max(1, durationMs));
       const openingBoost = ENGLISH_SUBJECT_PATTERN.test(text)
         ? BOOSTS.subjectStatement
         : BOOSTS.opening;
       return (
-        (1 + (openingBoost - 1) * earliness) *
+        (1 + (openingBoost - 1) * positionDecay) *
         (transitionPattern.test(text) ? BOOSTS.announcement : 1)
       );
     }

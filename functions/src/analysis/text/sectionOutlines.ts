@@ -121,7 +121,7 @@ export function outlineSections({
 }: AnalyzedTranscript): SectionDraft[] {
   const usedTexts = new Set([foldText(sourceTitle)]);
   const isUnused = ({ text }: { text: string }): boolean => !usedTexts.has(foldText(text));
-  const markUsed = ({ text }: { text: string }): void => void usedTexts.add(foldText(text));
+  const markTextUsed = ({ text }: { text: string }): void => void usedTexts.add(foldText(text));
 
   return sections.map((section, index) => {
     const slideTitles = getSlideTitles(section);
@@ -136,7 +136,7 @@ export function outlineSections({
         getOpeningWords(section),
       language,
     );
-    markUsed({ text: title });
+    markTextUsed({ text: title });
 
     const topics: Statement[] = [];
     const topicCount = Math.max(getTopicCount(section.durationMs), slideTitles.length - 1);
@@ -146,7 +146,7 @@ export function outlineSections({
     for (const { text, segmentIds } of [...slideTitles, ...phraseTopics]) {
       if (topics.length === topicCount || !isUnused({ text })) continue;
       topics.push({ text, segmentIds });
-      markUsed({ text });
+      markTextUsed({ text });
     }
     return { title, topics };
   });

@@ -25,9 +25,13 @@ const ELISION_PATTERN = /^\p{L}{1,5}['’](?=\p{L})/u;
 /** Japanese particles and inflections, and Korean verb endings. */
 const INFLECTION_PATTERN = /^\p{Script=Hiragana}+$|(?:니다|[어아해세]요|하[고는여며]|[된한])$/u;
 
+/** The word length, in characters, at which specificity reaches 1. */
+const SPECIFIC_WORD_LENGTHS: Partial<Record<LanguageCode, number>> = { zh: 3, ja: 3, ko: 3, vi: 5 };
+const DEFAULT_SPECIFIC_WORD_LENGTH = 9;
+
 /** Without word frequencies, length is the best sign of a specific word. */
 function estimateSpecificity(text: string, language: LanguageCode): number {
-  const fullLength = { zh: 3, ja: 3, ko: 3, vi: 5 }[language as string] ?? 9;
+  const fullLength = SPECIFIC_WORD_LENGTHS[language] ?? DEFAULT_SPECIFIC_WORD_LENGTH;
   return Math.min(1, text.length / fullLength);
 }
 

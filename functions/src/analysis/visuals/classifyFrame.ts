@@ -54,7 +54,7 @@ function hasTickLabels(lines: TextLine[]): boolean {
   });
 }
 
-function standsOn(box: Box, rule: Box): boolean {
+function isBaseOnRule(box: Box, rule: Box): boolean {
   return (
     isLevel(getBottom(box), rule.top) &&
     box.left >= rule.left - ALIGNMENT_TOLERANCE &&
@@ -68,14 +68,17 @@ function countDistinctPositions(positions: number[]): number {
   ).length;
 }
 
-/** A long rule on which a curve stands, or bars of different heights. */
+/** A long horizontal rule at the base of a curve, or of bars of different heights. */
 function hasAxis({ horizontalRules, verticalRules, drawings, size }: Shapes): boolean {
   return horizontalRules
     .filter((rule) => rule.width >= size.width * MIN_AXIS_WIDTH_SHARE)
     .some((rule) => {
-      const barTops = verticalRules.filter((side) => standsOn(side, rule)).map(({ top }) => top);
+      const barTops = verticalRules
+        .filter((side) => isBaseOnRule(side, rule))
+        .map(({ top }) => top);
       return (
-        countDistinctPositions(barTops) >= 2 || drawings.some((drawing) => standsOn(drawing, rule))
+        countDistinctPositions(barTops) >= 2 ||
+        drawings.some((drawing) => isBaseOnRule(drawing, rule))
       );
     });
 }

@@ -10,8 +10,8 @@ const MIN_RETAINED_CONTRAST = 0.2;
 const MIN_PIXELS_PER_CELL = 3;
 
 /** A cursor's old and new position, and a page number or clock. */
-const IGNORED_SPOT_COUNT = 3;
-const MAX_SPOT_CELLS = 3;
+const IGNORED_REGION_COUNT = 3;
+const MAX_IGNORED_REGION_LENGTH_CELLS = 3;
 /** About as many edges as a short word has. */
 const MIN_CONTENT_EDGE_COUNT = 30;
 const MIN_MOTION_PIXEL_COUNT = 60;
@@ -55,7 +55,7 @@ function removeNoise(grid: Grid): Grid {
 /** Per cell, the edges of `image` that `other` lacks. Overall brightness does not matter. */
 function findMissingEdges(image: GrayImage, other: GrayImage): Grid {
   const grid = createCellGrid(image);
-  const countMissing = (indexes: Uint32Array, offset: number): void => {
+  const countMissingEdges = (indexes: Uint32Array, offset: number): void => {
     for (const index of indexes) {
       const contrast = (image.pixels[index + offset] ?? 0) - (image.pixels[index] ?? 0);
       const otherContrast = (other.pixels[index + offset] ?? 0) - (other.pixels[index] ?? 0);
@@ -63,8 +63,8 @@ function findMissingEdges(image: GrayImage, other: GrayImage): Grid {
     }
   };
   const { right, below } = getEdges(image);
-  countMissing(right, 1);
-  countMissing(below, image.width);
+  countMissingEdges(right, 1);
+  countMissingEdges(below, image.width);
   return removeNoise(grid);
 }
 
@@ -79,15 +79,15 @@ export function findChangedPixels(first: GrayImage, second: GrayImage): Grid {
   return removeNoise(grid);
 }
 
-/** The sum of `changes` outside `mask`, without the largest few cursor-sized spots. */
+/** The sum of `changes` outside `mask`, without the largest few cursor-sized regions. */
 function sumContentChanges(changes: Grid, mask: Grid): number {
   const regions = findRegions(mapGrid(changes, (count, index) => (mask.values[index] ? 0 : count)));
-  const ignoredSpots = regions
-    .filter((region) => Math.max(region.width, region.height) <= MAX_SPOT_CELLS)
+  const ignoredRegions = regions
+    .filter((region) => Math.max(region.width, region.height) <= MAX_IGNORED_REGION_LENGTH_CELLS)
     .sort((first, second) => second.valueSum - first.valueSum)
-    .slice(0, IGNORED_SPOT_COUNT);
+    .slice(0, IGNORED_REGION_COUNT);
   return regions
-    .filter((region) => !ignoredSpots.includes(region))
+    .filter((region) => !ignoredRegions.includes(region))
     .reduce((sum, region) => sum + region.valueSum, 0);
 }
 

@@ -10,7 +10,7 @@ import type { TextRecognizer } from './textRecognizer';
 /** Keeps the visuals document of a 5-hour source under Firestore's 1 MiB limit. */
 const MAX_TEXT_LENGTH = 1200;
 
-/** A photograph with fewer rows of letters is not worth the time that OCR takes. */
+/** A photograph with fewer rows of letters skips OCR, which is slow. */
 const MIN_READABLE_TEXT_SHARE = 0.05;
 /** OCR reads stray characters in logos, arrows and photographs. */
 const WORD_OR_NUMBER = /\p{L}{3}|\d{2}|\d[.,%]/u;

@@ -62,7 +62,7 @@ export function getSceneStartMs(scene: Scene): number {
   return scene.intervals[0]?.startMs ?? scene.view.startMs;
 }
 
-/** One image per slide and per stretch of footage, in order of first appearance. */
+/** One image per slide and per span of footage, in order of first appearance. */
 export async function detectScenes(
   video: VideoStream,
   timeBudgetMs = SAMPLING_TIME_BUDGET_MS,

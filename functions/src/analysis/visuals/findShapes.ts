@@ -14,7 +14,7 @@ const MIN_GLYPH_HEIGHT = 5;
 const MAX_GLYPH_HEIGHT = 44;
 const MIN_GLYPH_DENSITY = 0.4;
 const MIN_WORD_ASPECT_RATIO = 2;
-/** Keeps a few specks on an empty picture from counting as text. */
+/** Keeps a few noise pixels of an empty image from counting as text. */
 const MIN_OUTLINE_PIXEL_COUNT = 5000;
 /** The still background of an inset camera surrounds its moving part. */
 const MASK_MARGIN_CELLS = 3;
@@ -25,7 +25,7 @@ const MIN_CURVED_PIXEL_COUNT = 200;
 /** Bit flags for the direction in which an outline runs through a pixel. */
 const DIRECTION_FLAGS = { horizontal: 1, vertical: 2 };
 
-/** What a picture is drawn from, whatever its script. */
+/** The outlines of an image by kind, independent of its writing system. */
 export interface Shapes {
   /** Of the outline image, to which the boxes refer. */
   size: Size;

@@ -1,44 +1,44 @@
 import { countEdges, isBlank } from './compareFrames';
-import { removeBriefestScene, type Scene } from './scene';
+import { removeShortestScene, type Scene } from './scene';
 import type { View } from './stillViews';
 
-const MAX_STRETCH_COUNT = 48;
+const MAX_SPAN_COUNT = 48;
 /** Shorter motion is a slide transition. */
 const MIN_FOOTAGE_DURATION_MS = 5000;
 
 export interface FootageTracker {
   /** Takes all views in time order. */
   addView(view: View): void;
-  /** The sharpest picture of each stretch of motion. */
+  /** The sharpest picture of each span of motion. */
   finish(): Scene[];
 }
 
 export function createFootageTracker(durationMs: number): FootageTracker {
-  const minStretchMs = Math.min(MIN_FOOTAGE_DURATION_MS, durationMs / 2);
-  const maxStretchMs = Math.max(minStretchMs, durationMs / MAX_STRETCH_COUNT);
+  const minSpanMs = Math.min(MIN_FOOTAGE_DURATION_MS, durationMs / 2);
+  const maxSpanMs = Math.max(minSpanMs, durationMs / MAX_SPAN_COUNT);
   const scenes: Scene[] = [];
-  let stretch: { view: View; startMs: number; endMs: number } | null = null;
+  let span: { view: View; startMs: number; endMs: number } | null = null;
 
-  function endStretch(): void {
-    if (stretch && stretch.endMs - stretch.startMs >= minStretchMs) {
-      const { view, ...interval } = stretch;
+  function endSpan(): void {
+    if (span && span.endMs - span.startMs >= minSpanMs) {
+      const { view, ...interval } = span;
       if (!isBlank(view.sample, view.mask)) scenes.push({ view, intervals: [interval] });
-      if (scenes.length > MAX_STRETCH_COUNT) removeBriefestScene(scenes);
+      if (scenes.length > MAX_SPAN_COUNT) removeShortestScene(scenes);
     }
-    stretch = null;
+    span = null;
   }
 
   return {
     addView(view) {
-      if (view.isStill) return endStretch();
-      stretch ??= { view, startMs: view.startMs, endMs: view.endMs };
-      stretch.endMs = view.endMs;
-      if (countEdges(view.sample) > countEdges(stretch.view.sample)) stretch.view = view;
-      if (stretch.endMs - stretch.startMs >= maxStretchMs) endStretch();
+      if (view.isStill) return endSpan();
+      span ??= { view, startMs: view.startMs, endMs: view.endMs };
+      span.endMs = view.endMs;
+      if (countEdges(view.sample) > countEdges(span.view.sample)) span.view = view;
+      if (span.endMs - span.startMs >= maxSpanMs) endSpan();
     },
     finish() {
-      endStretch();
-      // Seeking to a stretch should show its picture, which can be minutes after its start.
+      endSpan();
+      // Seeking to a span should show its picture, which can be minutes after its start.
       return scenes.map(({ view, intervals }) => ({
         view,
         intervals: intervals.map(({ endMs }) => ({ startMs: view.startMs, endMs })),

@@ -1,7 +1,7 @@
 import type { View } from './stillViews';
 import type { TimeInterval } from './types';
 
-/** A slide or a stretch of footage. */
+/** A slide or a span of footage. */
 export interface Scene {
   /** The view that represents it. */
   view: View;
@@ -9,7 +9,7 @@ export interface Scene {
   intervals: TimeInterval[];
 }
 
-export function removeBriefestScene(scenes: Scene[]): void {
+export function removeShortestScene(scenes: Scene[]): void {
   const durations = scenes.map(({ intervals }) =>
     intervals.reduce((sum, { startMs, endMs }) => sum + endMs - startMs, 0),
   );

@@ -46,7 +46,7 @@ function getPictureDistance(first: GrayImage, second: GrayImage): number {
   return differenceSum / first.pixels.length;
 }
 
-/** The sharpest of `shots` that differ in looks and are at least `minSpacingMs` apart. */
+/** The sharpest of `shots` that differ by `MIN_PICTURE_DISTANCE` and are at least `minSpacingMs` apart. */
 function selectVariedShots<Item extends Scene>(shots: Item[], minSpacingMs: number): Item[] {
   const selected: Item[] = [];
   const sharpestFirst = shots.toSorted(

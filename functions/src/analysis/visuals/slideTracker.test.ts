@@ -50,7 +50,7 @@ describe('createSlideTracker', () => {
     ).toHaveLength(2);
   });
 
-  it('adds a return to the first showing', () => {
+  it('adds a return to the first appearance', () => {
     expect(trackSlides([drawSlide(CELLS), drawSlide(ATOMS), drawSlide(CELLS)])).toEqual([
       {
         pictureIndex: 0,

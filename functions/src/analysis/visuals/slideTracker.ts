@@ -1,6 +1,6 @@
 import { mapGrid } from './cellGrid';
 import { containsContent, isBlank } from './compareFrames';
-import { removeBriefestScene, type Scene } from './scene';
+import { removeShortestScene, type Scene } from './scene';
 import type { View } from './stillViews';
 import type { TimeInterval } from './types';
 
@@ -26,7 +26,7 @@ function appendInterval(slide: Scene, { startMs, endMs }: TimeInterval): void {
   else slide.intervals.push({ startMs, endMs });
 }
 
-/** Joins the steps of a build, then joins the result with an earlier showing of the same slide. */
+/** Joins the steps of a build, then joins the result with an earlier appearance of the same slide. */
 export function createSlideTracker(): SlideTracker {
   const slides: Scene[] = [];
   let current: Scene | null = null;
@@ -36,7 +36,7 @@ export function createSlideTracker(): SlideTracker {
       slides.findLast(({ view }) => containsView(view, slide.view)) ??
       slides.findLast(({ view }) => containsView(slide.view, view));
     if (!earlier) {
-      if (slides.push(slide) > MAX_SLIDE_COUNT) removeBriefestScene(slides);
+      if (slides.push(slide) > MAX_SLIDE_COUNT) removeShortestScene(slides);
       return;
     }
     if (!containsView(earlier.view, slide.view)) earlier.view = slide.view;
