@@ -10,7 +10,7 @@ import { afterEach, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { createFakeReceipt, fakeReceiptVerifier } from '../../standIns/billing/fakeReceipts';
 import { createNotionSettings, startNotionServer } from '../../standIns/notion/notionServer';
 import { createRecognition } from '../support/mockSpeech';
-import { usePipelineServer } from '../support/pipelineServer';
+import { listDocumentPaths, usePipelineServer } from '../support/pipelineServer';
 import { generateMedia, SPEECH } from '../support/testMedia';
 import { startTestServer } from '../support/testServer';
 
@@ -57,18 +57,6 @@ async function resumePurgesAfter(elapsedMs) {
   server.context.getNowMs = () => nowMs;
   await resumeAccountPurges(server.context);
   await server.taskQueue.runAllTasks();
-}
-
-/** Also finds the descendants of documents that do not exist. */
-async function listDocumentPaths(parent) {
-  const paths = [];
-  for (const collection of await parent.listCollections()) {
-    for (const document of await collection.listDocuments()) {
-      if ((await document.get()).exists) paths.push(document.path);
-      paths.push(...(await listDocumentPaths(document)));
-    }
-  }
-  return paths;
 }
 
 /** Every document path, object key and unfinished upload in the project. */

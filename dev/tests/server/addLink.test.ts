@@ -27,13 +27,18 @@ describe('adding a link', () => {
     expect(await fixture.client.listSources()).toEqual([]);
   });
 
-  test('queues it, and charges ten minutes for ten minutes and a few milliseconds', async () => {
-    mockMetadata({ durationSec: 600.04 });
-
+  test('queues it under its canonical URL', async () => {
     const source = await fixture.client.addLink({ text: 'youtu.be/Rivers00001?si=tracking' });
-    await fixture.taskQueue.runNextTask();
 
     expect(source).toMatchObject({ status: 'queued', kind: 'link', url: VIDEO_URL });
+  });
+
+  test('charges ten minutes for ten minutes and a few milliseconds', async () => {
+    mockMetadata({ durationSec: 600.04 });
+
+    await fixture.client.addLink();
+    await fixture.taskQueue.runNextTask();
+
     expect(await fixture.client.readUsedMinutes()).toBe(10);
   });
 

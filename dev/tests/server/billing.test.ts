@@ -32,13 +32,13 @@ beforeEach(async () => {
 });
 afterEach(() => server.stop());
 
-function redeem(purchases, caller = account) {
+function redeemPurchases(purchases, caller = account) {
   return caller.callApi(redeemReceiptsEndpoint, { receipts: purchases.map(createFakeReceipt) });
 }
 
 describe('redeeming a receipt', () => {
   it('grants Pro until the purchase expires', async () => {
-    await redeem([purchase]);
+    await redeemPurchases([purchase]);
     expect(await account.readUser()).toMatchObject({
       plan: 'pro',
       planExpiresAt: purchase.expiresAt,
@@ -46,33 +46,36 @@ describe('redeeming a receipt', () => {
   });
 
   it('writes one entitlement for a repeated receipt', async () => {
-    await redeem([purchase]);
-    const { entitlements } = await redeem([purchase]);
+    await redeemPurchases([purchase]);
+    const { entitlements } = await redeemPurchases([purchase]);
     expect(entitlements).toMatchObject([
       { userId: account.userId, product: 'pro.monthly', active: true },
     ]);
   });
 
   it('grants nothing for an expired purchase', async () => {
-    await redeem([{ ...purchase, expiresAt: START_TIME }]);
+    await redeemPurchases([{ ...purchase, expiresAt: START_TIME }]);
     expect((await account.readUser()).plan).toBe('free');
   });
 
   it('keeps the latest expiry of several purchases', async () => {
-    await redeem([purchase, { ...purchase, purchaseId: 'older', expiresAt: START_TIME + 1 }]);
+    await redeemPurchases([
+      purchase,
+      { ...purchase, purchaseId: 'older', expiresAt: START_TIME + 1 },
+    ]);
     expect((await account.readUser()).planExpiresAt).toBe(purchase.expiresAt);
   });
 
   it('binds a purchase to one of two accounts that redeem it at once', async () => {
     const accounts = [account, await server.createAccount()];
-    await Promise.allSettled(accounts.map((caller) => redeem([purchase], caller)));
+    await Promise.allSettled(accounts.map((caller) => redeemPurchases([purchase], caller)));
     const users = await Promise.all(accounts.map((caller) => caller.readUser()));
     expect(users.map((user) => user.plan).sort()).toEqual(['free', 'pro']);
   });
 
   it("says that a purchase is another account's", async () => {
-    await redeem([purchase], await server.createAccount());
-    await expect(redeem([purchase])).rejects.toMatchObject({
+    await redeemPurchases([purchase], await server.createAccount());
+    await expect(redeemPurchases([purchase])).rejects.toMatchObject({
       userMessage: expect.stringContaining('another Cuebook account'),
     });
   });
@@ -88,15 +91,15 @@ describe('redeeming a receipt', () => {
     ['an unreachable store', unreachableVerifier, 'service_unavailable'],
   ])('changes nothing with %s', async (_name, verifier, code) => {
     server.context.receiptVerifier = verifier;
-    await expect(redeem([purchase])).rejects.toMatchObject({ code });
+    await expect(redeemPurchases([purchase])).rejects.toMatchObject({ code });
     expect((await account.readUser()).plan).toBe('free');
   });
 });
 
 describe('a redeemed purchase', () => {
-  beforeEach(() => redeem([purchase]));
+  beforeEach(() => redeemPurchases([purchase]));
 
-  async function refreshWith(verifier, timeMs) {
+  async function refreshWithVerifier(verifier, timeMs) {
     nowMs = timeMs;
     server.context.receiptVerifier = verifier;
     await refreshPurchases(server.context);
@@ -113,7 +116,7 @@ describe('a redeemed purchase', () => {
     const { firestore } = server.context;
     const { address } = await seedSource(firestore, account.userId, ['Hello.']);
 
-    const user = await refreshWith(fakeReceiptVerifier, purchase.expiresAt);
+    const user = await refreshWithVerifier(fakeReceiptVerifier, purchase.expiresAt);
 
     expect(user).toMatchObject({ plan: 'free', planExpiresAt: null });
     expect((await firestore.doc(getSourcePath(address)).get()).exists).toBe(true);
@@ -122,16 +125,18 @@ describe('a redeemed purchase', () => {
   it('is extended by a renewal in the store', async () => {
     const expiresAt = purchase.expiresAt + 30 * DAY_MS;
     const verifier = { verifyReceipt: async () => ({ ...purchase, expiresAt }) };
-    const user = await refreshWith(verifier, purchase.expiresAt - 10 * MINUTE_MS);
+    const user = await refreshWithVerifier(verifier, purchase.expiresAt - 10 * MINUTE_MS);
     expect(user.planExpiresAt).toBe(expiresAt);
   });
 
   it('ends within a day of its revocation', async () => {
-    expect((await refreshWith(rejectingReceiptVerifier, START_TIME + DAY_MS)).plan).toBe('free');
+    expect((await refreshWithVerifier(rejectingReceiptVerifier, START_TIME + DAY_MS)).plan).toBe(
+      'free',
+    );
   });
 
   it('stays active while the store is unreachable', async () => {
-    expect((await refreshWith(unreachableVerifier, START_TIME + DAY_MS)).plan).toBe('pro');
+    expect((await refreshWithVerifier(unreachableVerifier, START_TIME + DAY_MS)).plan).toBe('pro');
   });
 });
 
@@ -142,7 +147,7 @@ describe('usage meters', () => {
     );
   }
 
-  function charge(meter, amount) {
+  function chargeMeter(meter, amount) {
     return updateUsage((transaction, user) =>
       chargeUsage(server.context, transaction, user, meter, amount),
     );
@@ -156,7 +161,7 @@ describe('usage meters', () => {
     'keeps twenty concurrent charges within the limit of %s',
     async (meter, amount, field, limit) => {
       const results = await Promise.allSettled(
-        Array.from({ length: 20 }, () => charge(meter, amount)),
+        Array.from({ length: 20 }, () => chargeMeter(meter, amount)),
       );
       const acceptedCount = results.filter(({ status }) => status === 'fulfilled').length;
       expect(acceptedCount).toBeGreaterThan(0);
@@ -166,9 +171,9 @@ describe('usage meters', () => {
   );
 
   it("does not refund January's charge to February", async () => {
-    const januaryCharge = await charge('minutes', 30);
+    const januaryCharge = await chargeMeter('minutes', 30);
     nowMs = Date.parse('2027-02-01Z');
-    await charge('minutes', 50);
+    await chargeMeter('minutes', 50);
 
     await updateUsage((transaction, user) =>
       refundUsage(server.context, transaction, user, januaryCharge),

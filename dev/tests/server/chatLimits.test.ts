@@ -70,7 +70,7 @@ describe('limits', () => {
     expect(await getUsedCount()).toBe(1);
   });
 
-  it('fails and refunds an answer that outlives its deadline, and ignores its late result', async () => {
+  it('keeps an expired answer failed and refunded when its result arrives', async () => {
     const startMs = Date.parse('2030-01-01T12:00:00Z');
     server.context.getNowMs = () => startMs;
     interruptAnswers(async () => {

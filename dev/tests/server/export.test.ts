@@ -63,13 +63,13 @@ describe('a five-hour bilingual source', () => {
     expect(text).toContain('4:59:48');
   }
 
-  test('is whole in HTML, with every slide embedded', async () => {
+  test('is complete in HTML, with every slide embedded', async () => {
     const html = await RENDER_MARKUP.html(lecture);
     expectEverySentence(html);
     expect(html.match(/<img src="data:image\/jpeg;base64,/g)).toHaveLength(200);
   });
 
-  test('is whole in Word, with every slide in the package', async () => {
+  test('is complete in Word, with every slide in the package', async () => {
     const entries = unzipSync(await exportFile(lecture, 'word'));
     expectEverySentence(strFromU8(entries['word/document.xml']));
     expect(Object.keys(entries).filter((path) => path.endsWith('.jpg'))).toHaveLength(200);
@@ -80,7 +80,7 @@ describe('a five-hour bilingual source', () => {
     expect(pdf.includes(`/URI (cuebook://source/${lecture.source.id}?t=17988)`)).toBe(true);
   });
 
-  test('is whole in Markdown, with every linked slide in the ZIP', () => {
+  test('is complete in Markdown, with every linked slide in the ZIP', () => {
     const note = createMarkdownNote(lecture, lecture.images);
     const { 'Plant biology.md': bytes, ...images } = unzipSync(
       createZip(listMarkdownFiles([note])),

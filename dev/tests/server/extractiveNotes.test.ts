@@ -15,7 +15,8 @@ const LECTURE = [VOLCANO_SENTENCES, BEE_SENTENCES, LOAN_SENTENCES].flatMap((sent
 ]);
 const TOPIC_DURATION_MS = 96_000;
 
-const generate = (transcript) => generateTestNotes(createExtractiveNoteGenerator(), transcript);
+const generateExtractiveNotes = (transcript) =>
+  generateTestNotes(createExtractiveNoteGenerator(), transcript);
 const getTexts = (items) => items.map(({ text }) => text);
 const getSummaryText = ({ summary }) =>
   [summary.overview, ...getTexts(summary.keyPoints), ...getTexts(summary.insights)].join(' ');
@@ -31,14 +32,14 @@ function draftCards({ source, speakers, segments }) {
 
 describe('sections', () => {
   test('start where the topic shifts and cover the whole duration', async () => {
-    const { sections } = await generate(buildTranscript(LECTURE));
+    const { sections } = await generateExtractiveNotes(buildTranscript(LECTURE));
     expect(sections.map(({ startMs, endMs }) => [startMs, endMs])).toEqual(
       [0, 1, 2].map((index) => [index * TOPIC_DURATION_MS, (index + 1) * TOPIC_DURATION_MS]),
     );
   });
 
   test('are titled with their key phrases', async () => {
-    const { sections } = await generate(buildTranscript(LECTURE));
+    const { sections } = await generateExtractiveNotes(buildTranscript(LECTURE));
     expect(sections.map(({ title }) => title)).toEqual([
       expect.stringMatching(/magma|volcano/i),
       expect.stringMatching(/nectar|colony|hive/i),
@@ -52,7 +53,7 @@ describe('sections', () => {
       buildSlide('Craters', transcript.segments.slice(0, 9)),
       buildSlide('Lava flows', transcript.segments.slice(9)),
     ];
-    const { sections } = await generate({ ...transcript, frames });
+    const { sections } = await generateExtractiveNotes({ ...transcript, frames });
     expect(sections.slice(0, 2)).toMatchObject([
       { title: 'Craters', startMs: 0 },
       { title: 'Lava flows', startMs: 54_000 },
@@ -65,7 +66,7 @@ describe('sections', () => {
       { title: 'Part two', startMs: 40_000 },
       { title: 'Credits', startMs: 287_000 },
     ];
-    const { sections } = await generate({ ...buildTranscript(LECTURE), chapters });
+    const { sections } = await generateExtractiveNotes({ ...buildTranscript(LECTURE), chapters });
     expect(sections).toMatchObject(chapters.slice(0, 2));
   });
 });
@@ -73,7 +74,7 @@ describe('sections', () => {
 describe('summary', () => {
   test('quotes the segment that each key point cites', async () => {
     const transcript = buildTranscript(LECTURE);
-    const { keyPoints } = (await generate(transcript)).summary;
+    const { keyPoints } = (await generateExtractiveNotes(transcript)).summary;
     expect(keyPoints.length).toBeGreaterThanOrEqual(3);
     for (const { text, startMs, segmentIds } of keyPoints) {
       expect(transcript.segments).toContainEqual(
@@ -83,26 +84,30 @@ describe('summary', () => {
   });
 
   test('repeats no sentence', async () => {
-    const sentences = getSummaryText(await generate(buildTranscript(LECTURE))).split(/(?<=\.) /);
+    const sentences = getSummaryText(await generateExtractiveNotes(buildTranscript(LECTURE))).split(
+      /(?<=\.) /,
+    );
     expect(sentences).toEqual([...new Set(sentences)]);
   });
 
   test('leaves out greetings, fillers and fragments', async () => {
     const noise = ['Hello everyone, thanks for coming.', 'Um, yeah, so.', 'And the magma, uh, the'];
-    const notes = await generate(buildTranscript([...noise, ...VOLCANO_SENTENCES, ...noise]));
+    const notes = await generateExtractiveNotes(
+      buildTranscript([...noise, ...VOLCANO_SENTENCES, ...noise]),
+    );
     expect(getSummaryText(notes)).not.toMatch(/hello|\b(?:um|uh|yeah)\b|the\./i);
   });
 
   test('prefers an instruction to a noun phrase without a main verb', async () => {
     const instruction = 'Remember that the final exam covers magma and lava.';
-    const { summary } = await generate(
+    const { summary } = await generateExtractiveNotes(
       buildTranscript(['Other volcanoes that have basalt, magma and lava.', instruction]),
     );
     expect(summary.overview).toBe(instruction);
   });
 
   test('joins a sentence that spans segments and cites both', async () => {
-    const { summary } = await generate(
+    const { summary } = await generateExtractiveNotes(
       buildTranscript(['A caldera forms when the magma chamber', 'empties and collapses.']),
     );
     expect(summary.keyPoints).toEqual([
@@ -114,7 +119,7 @@ describe('summary', () => {
     const runOnTexts = [VOLCANO_SENTENCES, BEE_SENTENCES, LOAN_SENTENCES].map((sentences) =>
       sentences.join(' and ').toLowerCase().replaceAll('.', ''),
     );
-    const { keyPoints } = (await generate(buildTranscript(runOnTexts))).summary;
+    const { keyPoints } = (await generateExtractiveNotes(buildTranscript(runOnTexts))).summary;
     expect(keyPoints.length).toBeGreaterThan(0);
     for (const { text } of keyPoints) expect(text).toMatch(/^[A-Z]\S*(?: \S+){5,44}\.$/);
   });
@@ -122,7 +127,7 @@ describe('summary', () => {
   test.each(['Hello.', 'um', '…'])(
     'gives the source "%s" an overview and a titled section',
     async (text) => {
-      const { summary, sections } = await generate(buildTranscript([text]));
+      const { summary, sections } = await generateExtractiveNotes(buildTranscript([text]));
       expect(summary.overview).not.toBe('');
       expect(sections).toMatchObject([{ title: expect.stringMatching(/\S/) }]);
     },
@@ -135,7 +140,7 @@ describe('summary', () => {
     });
     await fc.assert(
       fc.asyncProperty(texts, fc.constantFrom(...LANGUAGE_CODES), async (lines, sourceLang) => {
-        const notes = await generate(buildTranscript(lines, { sourceLang }));
+        const notes = await generateExtractiveNotes(buildTranscript(lines, { sourceLang }));
         expect(notesSchema.parse(notes).sections[0].startMs).toBe(0);
       }),
       { seed: 1, numRuns: 25 },
@@ -148,14 +153,16 @@ describe.each(LANGUAGE_CODES)('in %s', (sourceLang) => {
   const facts = sentences.slice(0, 3);
 
   test('quotes distinct sentences and titles the section with a phrase', async () => {
-    const { summary, sections } = await generate(buildTranscript(facts, { sourceLang }));
+    const { summary, sections } = await generateExtractiveNotes(
+      buildTranscript(facts, { sourceLang }),
+    );
     expect(facts).toEqual(expect.arrayContaining([summary.overview, summary.keyPoints[0].text]));
     expect(summary.keyPoints[0].text).not.toBe(summary.overview);
     expect(sections[0].title).toMatch(/^\p{L}[^.。]{1,43}$/u);
   });
 
   test('finds a commitment with its owner and deadline', async () => {
-    const { summary } = await generate(
+    const { summary } = await generateExtractiveNotes(
       buildTranscript([...facts, ['speaker2', sentences[3]]], { sourceLang }),
     );
     expect(summary.actionItems).toMatchObject([
@@ -183,7 +190,7 @@ describe('five hours', () => {
         String.fromCharCode(97 + (index % 800) / 100, 97 + index / 800),
       );
     });
-    notes = await generate(buildTranscript([...texts, FINAL_FACT]));
+    notes = await generateExtractiveNotes(buildTranscript([...texts, FINAL_FACT]));
   });
 
   test('include a fact from the last minute', () => {
@@ -202,7 +209,7 @@ describe('five hours', () => {
 
 describe('mind map', () => {
   test('has the title as its root and one branch per section', async () => {
-    const { mindNodes, sections } = await generate(buildTranscript(LECTURE));
+    const { mindNodes, sections } = await generateExtractiveNotes(buildTranscript(LECTURE));
     const [root, ...otherRoots] = mindNodes.filter(({ parentId }) => parentId === null);
     expect([root.title, otherRoots]).toEqual(['Test source', []]);
     expect(mindNodes.filter(({ parentId }) => parentId === root.id)).toMatchObject(
@@ -211,7 +218,7 @@ describe('mind map', () => {
   });
 
   test('has short leaves that lie inside their section', async () => {
-    const { mindNodes, sections } = await generate(buildTranscript(LECTURE));
+    const { mindNodes, sections } = await generateExtractiveNotes(buildTranscript(LECTURE));
     for (const section of sections) {
       const leaves = mindNodes.filter(({ parentId }) => parentId === section.id);
       expect(leaves.length).toBeGreaterThan(1);
@@ -232,7 +239,7 @@ describe('action items', () => {
       [otherSpeakerId, 'Sure.'],
     ]);
     transcript.speakers[1].displayName = 'Dana Reyes';
-    return (await generate(transcript)).summary.actionItems;
+    return (await generateExtractiveNotes(transcript)).summary.actionItems;
   }
 
   test.each([

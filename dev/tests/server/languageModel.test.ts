@@ -118,7 +118,7 @@ describe('generateJson', () => {
   test('keeps at most maxConcurrentRequests open', async () => {
     const openReplies = [];
     let maxOpenCount = 0;
-    // Answers only once two requests are open, and after any third has had its turn to arrive.
+    // Answers only once two requests are open, and after any third has had time to arrive.
     const { languageModel } = await startServer(
       () =>
         new Promise((resolve) => {

@@ -4,12 +4,11 @@ import { getPlayableMimeType, writeRendition } from '@cuebook/functions/media/pl
 import { measureDurationMs, probeMedia } from '@cuebook/functions/media/probeMedia';
 import { withTemporaryDirectory } from '@cuebook/functions/media/temporaryDirectory';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
-import { createServer } from 'node:http';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { startHttpServer } from '../../standIns/httpServer';
 import { startTemporaryStorage } from '../../standIns/storage/temporaryStorage';
 import { generateMedia, MUSIC, PICTURE } from '../support/testMedia';
 
@@ -38,11 +37,10 @@ async function openFile(...mediaArguments) {
   return { url, media: await probeMedia(programs, url) };
 }
 
-async function startHttpServer(handleRequest) {
-  const server = createServer(handleRequest).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  onTestFinished(() => server.close().closeAllConnections());
-  return `http://127.0.0.1:${server.address().port}/media`;
+async function serveMedia(handleRequest) {
+  const server = await startHttpServer(handleRequest);
+  onTestFinished(() => server.stop());
+  return `${server.url}/media`;
 }
 
 const decodeAudio = ({ url, media }, durationMs) =>
@@ -172,14 +170,14 @@ test.each([
   ['concat', (url) => `ffconcat version 1.0\nfile '${url}'\n`],
 ])('refuses a %s playlist without fetching what it points at', async (_name, createPlaylist) => {
   const handleRequest = vi.fn((_request, response) => response.end());
-  const url = await storeFile(Buffer.from(createPlaylist(await startHttpServer(handleRequest))));
+  const url = await storeFile(Buffer.from(createPlaylist(await serveMedia(handleRequest))));
 
   await expect(probeMedia(programs, url)).rejects.toMatchObject({ code: 'unsupported_media' });
   expect(handleRequest).not.toHaveBeenCalled();
 });
 
-test.each([403, 404, 503])('does not blame the file when storage answers %i', async (status) => {
-  const url = await startHttpServer((_request, response) => response.writeHead(status).end());
+test.each([403, 404, 503])('reports a read failure when storage answers %i', async (status) => {
+  const url = await serveMedia((_request, response) => response.writeHead(status).end());
 
   await expect(probeMedia(programs, url)).rejects.toBeInstanceOf(MediaReadError);
 });
@@ -195,7 +193,7 @@ test.each(['voice.flac', 'voice.m4a'])(
       '-movflags',
       'faststart',
     ]);
-    const url = await startHttpServer((request, response) => {
+    const url = await serveMedia((request, response) => {
       if (request.headers.range !== 'bytes=0-') return response.writeHead(503).end();
       response.writeHead(200, { 'Content-Length': file.length, 'Accept-Ranges': 'bytes' });
       response.write(file.subarray(0, file.length / 2), () => response.destroy());
@@ -208,7 +206,7 @@ test.each(['voice.flac', 'voice.m4a'])(
 );
 
 test('stops ffmpeg at its timeout when storage never answers', async () => {
-  const input = await startHttpServer(() => {});
+  const input = await serveMedia(() => {});
 
   await expect(
     runFfmpeg(programs, { input, outputOptions: ['-f', 'null', '-'], timeoutMs: 300 }),

@@ -118,7 +118,7 @@ describe('the first send', () => {
     expect(listTexts().filter((text) => text === longText)).toHaveLength(60);
   });
 
-  test('waits out the rate limit', async () => {
+  test('retries after Retry-After', async () => {
     await fixture.notion.stop();
     await fixture.startNotion({ requestCount: 12, windowMs: 1000 });
     parentPage = await connectNotion(fixture.account);

@@ -23,7 +23,7 @@ const blockSite = () =>
     new CuebookError('site_blocked', 'Bot check'),
   );
 
-test("one account's twenty sources do not hold up another account's source", async () => {
+test("one account's twenty sources do not delay another account's source", async () => {
   const backlog = await addLinks(fixture.client, 20);
 
   const [otherSource] = await addLinks(await fixture.createClient(), 1);
@@ -31,7 +31,7 @@ test("one account's twenty sources do not hold up another account's source", asy
   expect(listPendingSourceIds()).toEqual([backlog[0].id, backlog[1].id, otherSource.id]);
 });
 
-test('every waiting source gets its turn as earlier ones end', async () => {
+test('every waiting source is admitted as earlier ones end', async () => {
   const sources = await addLinks(fixture.client, 5);
   blockSite();
 
@@ -49,7 +49,7 @@ test('deleting a running source starts the next one', async () => {
   expect(listPendingSourceIds()).toContain(third.id);
 });
 
-test('waiting for its turn does not count as a stall', async () => {
+test('waiting for admission does not count as a stall', async () => {
   const [, , third] = await addLinks(fixture.client, 3);
   await fixture.sweepAfter(50 * MINUTE_MS);
   await fixture.taskQueue.runNextTask();

@@ -23,9 +23,9 @@ afterAll(() => server.stop());
 
 const addSource = (texts, fields) =>
   seedIndexedSource(server.context, account.userId, texts, fields);
-const search = (query, fields) => account.callApi(searchEndpoint, { query, ...fields });
+const searchText = (query, fields) => account.callApi(searchEndpoint, { query, ...fields });
 const findSourceIds = async (query) =>
-  (await search(query)).results.map(({ sourceId }) => sourceId);
+  (await searchText(query)).results.map(({ sourceId }) => sourceId);
 const getDocument = (path) => server.context.firestore.doc(path);
 
 async function readUserCollection(name) {
@@ -46,7 +46,7 @@ describe('search', () => {
       'Welcome back to the course on plants and light.',
       'Chlorophyll absorbs blue light.',
     ]);
-    const { results } = await search('blue lig');
+    const { results } = await searchText('blue lig');
     expect(results[0].hits).toEqual([
       {
         kind: 'transcript',
@@ -92,7 +92,7 @@ describe('search', () => {
       ],
     });
     await saveIndexedSource(server.context, fixture);
-    expect((await search(query)).results[0].hits).toMatchObject([{ kind }]);
+    expect((await searchText(query)).results[0].hits).toMatchObject([{ kind }]);
   });
 
   it.each([
@@ -110,7 +110,7 @@ describe('search', () => {
       ...Array(2999).fill('We keep talking about plants.'),
       'The password is marzipan.',
     ]);
-    expect((await search('marzipan')).results[0].hits).toMatchObject([{ startMs: 17_994_000 }]);
+    expect((await searchText('marzipan')).results[0].hits).toMatchObject([{ startMs: 17_994_000 }]);
   });
 
   it('ranks the source with the sentence first among many that repeat its words, and pages the rest', async () => {
@@ -118,8 +118,8 @@ describe('search', () => {
       addSource(Array(9).fill('Time for good people to work.')),
     );
     const [{ source }] = await Promise.all([addSource(['People work good time.']), ...others]);
-    const firstPage = await search('people work good time');
-    const secondPage = await search('people work good time', { offset: firstPage.nextOffset });
+    const firstPage = await searchText('people work good time');
+    const secondPage = await searchText('people work good time', { offset: firstPage.nextOffset });
     expect(firstPage.results[0].sourceId).toBe(source.id);
     expect(
       new Set([...firstPage.results, ...secondPage.results].map(({ sourceId }) => sourceId)).size,
@@ -151,11 +151,15 @@ describe('search', () => {
   });
 
   it('returns nothing for an account without an index', async () => {
-    expect(await search('anything')).toEqual({ results: [], isPartial: false, nextOffset: null });
+    expect(await searchText('anything')).toEqual({
+      results: [],
+      isPartial: false,
+      nextOffset: null,
+    });
   });
 
   it('refuses a query above the length limit', async () => {
-    await expect(search('a'.repeat(MAX_QUERY_LENGTH + 1))).rejects.toMatchObject({
+    await expect(searchText('a'.repeat(MAX_QUERY_LENGTH + 1))).rejects.toMatchObject({
       code: 'invalid_request',
     });
   });
@@ -172,7 +176,7 @@ describe('search', () => {
       id: 'shared',
     });
     await addSource(['The secret is nougat.'], { id: 'shared' });
-    const page = await search('secret', { userId: other.userId, sourceId: 'shared' });
+    const page = await searchText('secret', { userId: other.userId, sourceId: 'shared' });
     expect(page.results.flatMap(({ hits }) => hits.map(({ snippet }) => snippet.text))).toEqual([
       'The secret is nougat.',
     ]);
@@ -192,7 +196,7 @@ describe('index updates', () => {
     const fixture = buildSource(account.userId, ['Hello.', 'Goodbye.']);
     fixture.content.speakers[1].displayName = 'Okafor';
     await saveIndexedSource(server.context, fixture);
-    expect((await search('okafor')).results[0].hits).toMatchObject([
+    expect((await searchText('okafor')).results[0].hits).toMatchObject([
       { kind: 'speaker', startMs: 6000 },
     ]);
   });
@@ -217,7 +221,7 @@ describe('index updates', () => {
       createdAt: 1,
     };
     await writeAndTrigger(bookmarkTrigger, path, bookmark, { userId: account.userId });
-    expect((await search('exam')).results[0].hits).toMatchObject([
+    expect((await searchText('exam')).results[0].hits).toMatchObject([
       { kind: 'bookmark', startMs: 3000 },
     ]);
     await writeAndTrigger(bookmarkTrigger, path, null, { userId: account.userId });

@@ -33,7 +33,7 @@ const TEXTS = [
   'Until then, volunteers keep bags of sand ready beside the church.',
 ];
 
-async function narrate(texts, voices) {
+async function synthesizeNarration(texts, voices) {
   const { pcm, sentences, durationMs } = await narrateSentences(
     texts.map((text, index) => ({ text, voice: voices[index % voices.length] })),
   );
@@ -61,7 +61,7 @@ function measureError(reference, turns) {
 
 let conversation;
 beforeAll(async () => {
-  const narration = await narrate(TEXTS, ['slt', 'rms', 'awb']);
+  const narration = await synthesizeNarration(TEXTS, ['slt', 'rms', 'awb']);
   conversation = { ...narration, ...(await analyzeAudioChunk(narration.samples, 0)) };
 });
 
@@ -96,7 +96,10 @@ describe('diarization', () => {
   });
 
   it('keeps a monologue as one speaker', async () => {
-    const { voiceFeatures } = await analyzeAudioChunk((await narrate(TEXTS, ['rms'])).samples, 0);
+    const { voiceFeatures } = await analyzeAudioChunk(
+      (await synthesizeNarration(TEXTS, ['rms'])).samples,
+      0,
+    );
     expect(countSpeakers(await diarizeSpeech([voiceFeatures], null))).toBe(1);
   });
 
@@ -128,7 +131,7 @@ describe('the pocketsphinx stand-in', () => {
   it('transcribes speech into timed sentences through the production adapter', async () => {
     const server = await startRecognizerServer({ host: '127.0.0.1', port: 0 });
     onTestFinished(server.stop);
-    const { samples, reference } = await narrate(TEXTS.slice(0, 2), ['rms']);
+    const { samples, reference } = await synthesizeNarration(TEXTS.slice(0, 2), ['rms']);
     const { speechRegions } = await analyzeAudioChunk(samples, 0);
 
     const { language, sentences } = await transcribeAudioChunk(

@@ -179,7 +179,7 @@ describe('an upload in progress', () => {
     expect((await fixture.client.readSource(sourceId)).status).toBe('queued');
   });
 
-  test('fails when storage refuses it, and returns to uploading when the phone resumes', async () => {
+  test('fails when storage refuses it', async () => {
     const { client } = fixture;
     const { sourceId, mediaKey } = await sendFirstPart();
 
@@ -188,6 +188,12 @@ describe('an upload in progress', () => {
       status: 'failed',
       errorCode: 'upload_refused',
     });
+  });
+
+  test('returns to uploading when the phone resumes after a refusal', async () => {
+    const { client } = fixture;
+    const { sourceId, mediaKey } = await sendFirstPart();
+    await client.callApi(reportRefusedUploadEndpoint, { mediaKey });
 
     await client.callApi(listMissingPartsEndpoint, { mediaKey });
     expect(await client.readSource(sourceId)).toMatchObject({

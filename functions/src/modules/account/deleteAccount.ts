@@ -1,5 +1,5 @@
 import { getUserPath } from '@cuebook/core/paths';
-import { DAY_MS, HOUR_MS } from '@cuebook/core/time';
+import { DAY_MS } from '@cuebook/core/time';
 import { Timestamp, type Query } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import type { ServerContext } from '../../context';
@@ -8,17 +8,16 @@ import type { Caller } from '../../runtime/serverModule';
 import { queryPurchases } from '../billing/purchases';
 import {
   ACCOUNT_TOMBSTONES,
+  FINAL_PURGE_DELAY_MS,
   getAccountTombstonePath,
   SOURCE_TOMBSTONES,
+  TOMBSTONE_LIFETIME_MS,
 } from '../content/tombstones';
 import { queryPushDevices } from '../notifications/pushDevices';
 import { disconnectNotion } from '../notion/disconnectNotion';
 import { purgeAccountTask } from './tasks';
 import { deleteAuthUser } from './userAccounts';
 
-const TOMBSTONE_LIFETIME_MS = 30 * DAY_MS;
-/** A task that started before the deletion can store objects until its timeout, at most 30 minutes. */
-const LATE_WRITE_PERIOD_MS = HOUR_MS;
 /** How long the Notion token is kept for revocation while Notion is unreachable. */
 const REVOCATION_RETRY_PERIOD_MS = DAY_MS;
 
@@ -90,10 +89,10 @@ export async function purgeAccount(
   ]);
   const failure = results.find((result) => result.status === 'rejected');
   if (failure) throw failure.reason;
-  if (elapsedMs >= LATE_WRITE_PERIOD_MS) await tombstone.ref.update({ isPurged: true });
+  if (elapsedMs >= FINAL_PURGE_DELAY_MS) await tombstone.ref.update({ isPurged: true });
 }
 
-/** Repeats each purge until one that began after `LATE_WRITE_PERIOD_MS` has succeeded. */
+/** Repeats each purge until one that began after `FINAL_PURGE_DELAY_MS` has succeeded. */
 export async function resumeAccountPurges(context: ServerContext): Promise<void> {
   const tombstones = await context.firestore
     .collection(ACCOUNT_TOMBSTONES)

@@ -8,7 +8,7 @@ const SWEEP_BATCH_SIZE = 500;
 
 /**
  * Calls `sweepDocument` for each document whose `deadlineAt` has passed, in every source's
- * collection named `collectionId`. One failing document does not hold up the others.
+ * collection named `collectionId`. One failing document does not block the others.
  */
 export async function sweepOverdueDocuments(
   context: ServerContext,

@@ -14,7 +14,7 @@ import {
 
 const NOTION_VERSION = '2026-03-11';
 
-/** A user waits for an interactive call. A background call waits out a long `Retry-After`. */
+/** A user waits for an interactive call. A background call honors a long `Retry-After`. */
 const CLIENT_OPTIONS = {
   interactive: {
     timeoutMs: 15 * SECOND_MS,

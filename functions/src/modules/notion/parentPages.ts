@@ -51,7 +51,7 @@ export async function listPages(
         page_size: 100,
       }),
     ]);
-    // Pages that Cuebook created are the most recently edited, and would bury the user's own.
+    // Pages that Cuebook created are the most recently edited, and would precede the user's own.
     return results.filter(isFullPage).filter((page) => page.created_by.id !== bot.id);
   }).catch(throwNotionUnavailable);
   return { pages: pages.slice(0, LISTED_PAGE_COUNT).map(describePage) };

@@ -58,7 +58,7 @@ async function readEmbeddedCaptions(
     const isSpoken = language !== null && [language, 'auto'].includes(spokenLanguage);
     return isSpoken ? { language, sentences } : null;
   } catch (error) {
-    // The user did not choose this track, so an empty or partial one gives way to recognition.
+    // The user did not choose this track, so recognition replaces an empty or partial one.
     if (hasErrorCode(error, 'invalid_subtitles')) return null;
     throw error;
   }

@@ -62,12 +62,13 @@ export function selectPartition(
   sizeBytes: number,
   previous: Pick<IndexRecord, 'partition' | 'sizeBytes'> | null,
 ): number {
-  const hasRoom = (partition: number, addedBytes: number): boolean =>
+  const hasCapacity = (partition: number, addedBytes: number): boolean =>
     (catalog.sizeBytesByPartition[partition] ?? 0) + addedBytes <= PARTITION_CAPACITY_BYTES;
-  if (previous && hasRoom(previous.partition, sizeBytes - previous.sizeBytes)) {
+  if (previous && hasCapacity(previous.partition, sizeBytes - previous.sizeBytes)) {
     return previous.partition;
   }
   let partition = 0;
-  while (catalog.sizeBytesByPartition[partition] && !hasRoom(partition, sizeBytes)) partition += 1;
+  while (catalog.sizeBytesByPartition[partition] && !hasCapacity(partition, sizeBytes))
+    partition += 1;
   return partition;
 }

@@ -28,7 +28,7 @@ export async function readCatalog(context: ServerContext, userId: string): Promi
 }
 
 /** One read per path; undefined for a missing document. */
-async function readAll<Data>(
+async function readDocumentData<Data>(
   context: ServerContext,
   paths: string[],
 ): Promise<(Data | undefined)[]> {
@@ -58,7 +58,7 @@ export async function openLibraryIndex(
       const paths = partitions.flatMap((partition) =>
         shardIndexes.map((shardIndex) => getShardPath(userId, partition, shardIndex)),
       );
-      return (await readAll<Shard>(context, paths)).filter((shard) => shard !== undefined);
+      return (await readDocumentData<Shard>(context, paths)).filter((shard) => shard !== undefined);
     },
 
     async readDocuments(sourceIds) {
@@ -66,7 +66,7 @@ export async function openLibraryIndex(
       const addresses = sourceIds.map((sourceId) => ({ userId, sourceId }));
       // A deleted source stays in the index until its purge runs, so the source itself is checked.
       const [sources, texts] = await Promise.all([
-        readAll<{ status: string }>(context, addresses.map(getSourcePath)),
+        readDocumentData<{ status: string }>(context, addresses.map(getSourcePath)),
         readValues<LocatedDocument>(
           context.firestore,
           context.firestore,

@@ -4,23 +4,23 @@ import {
   type SourceAddress,
   type UserCollection,
 } from '@cuebook/core/paths';
-import { DAY_MS, HOUR_MS } from '@cuebook/core/time';
 import { Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import type { ServerContext } from '../../context';
 import { logError } from '../../runtime/log';
 import type { Caller } from '../../runtime/serverModule';
 import { removeSourceFromChats } from '../chat/removeSourceFromChats';
-import { getSourceTombstonePath, SOURCE_TOMBSTONES } from '../content/tombstones';
+import {
+  FINAL_PURGE_DELAY_MS,
+  getSourceTombstonePath,
+  SOURCE_TOMBSTONES,
+  TOMBSTONE_LIFETIME_MS,
+} from '../content/tombstones';
 import { getSourcePrefix } from '../pipeline/objectKeys';
 import { admitRuns } from '../pipeline/runQueue';
 import { getRunReference } from '../pipeline/runStore';
 import { removeSourceFromIndex } from '../search/indexSource';
 
-/** While it exists, a phone that was offline cannot create the source again. */
-const TOMBSTONE_LIFETIME_MS = 30 * DAY_MS;
-/** A task that started before the deletion can store objects until its timeout, at most 30 minutes. */
-const FINAL_PURGE_DELAY_MS = HOUR_MS;
 const PURGE_BATCH_SIZE = 500;
 
 /** The owner's collections whose documents have a `sourceId`. */
@@ -63,7 +63,7 @@ async function deleteDependentDocuments(
   await Promise.all(snapshot.docs.map((document) => document.ref.delete()));
 }
 
-/** Idempotent. One failing part does not hold up the others. */
+/** Idempotent. One failing part does not block the others. */
 async function purgeSource(context: ServerContext, address: SourceAddress): Promise<void> {
   const { firestore } = context;
   const results = await Promise.allSettled([

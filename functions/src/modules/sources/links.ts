@@ -75,7 +75,7 @@ export async function previewLink(
   const video = await resolveVideo(context, userId, text);
   const existingSource = await findLinkedSource(context, userId, getWatchUrl(video));
   if (existingSource) {
-    // The notes stay reachable when the site has removed the video or turns the server away.
+    // The notes stay reachable when the site has removed the video or blocks the server.
     const { id, title, durationSec } = existingSource;
     return { video, title, channel: null, thumbnailUrl: null, durationSec, existingSourceId: id };
   }

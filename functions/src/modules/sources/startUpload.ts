@@ -37,8 +37,8 @@ function assertSizeAllowed(sizeBytes: number): void {
 
 /** The value becomes a response header of storage, so it may name only audio or video. */
 function sanitizeMimeType(mimeType: string): string {
-  const essence = /^(audio|video)\/[\w.+-]+/.exec(mimeType.trim().toLowerCase())?.[0];
-  return essence ?? 'application/octet-stream';
+  const mediaType = /^(audio|video)\/[\w.+-]+/.exec(mimeType.trim().toLowerCase())?.[0];
+  return mediaType ?? 'application/octet-stream';
 }
 
 async function createUploadSource(
@@ -69,7 +69,7 @@ async function createUploadSource(
   });
 }
 
-/** Makes every refusal that needs no media, so that nothing is uploaded in vain. */
+/** Makes every refusal that needs no media, so that a refused file is never uploaded. */
 export async function startUpload(
   context: ServerContext,
   { userId }: Caller,

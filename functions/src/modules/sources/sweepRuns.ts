@@ -6,7 +6,7 @@ import { ADMISSION_CHECK_INTERVAL_MS, admitRuns } from '../pipeline/runQueue';
 import { RUNS, runStateTransaction, updateRun } from '../pipeline/runStore';
 import { abortAbandonedUpload } from './uploads';
 
-/** Admits a run whose turn was missed because of a crash; otherwise it keeps waiting. */
+/** Admits a run whose admission was missed because of a crash; otherwise it keeps waiting. */
 async function checkWaitingRun(context: ServerContext, address: Run): Promise<void> {
   await admitRuns(context, address.userId);
   await runStateTransaction(context, address, (transaction, { run }) => {

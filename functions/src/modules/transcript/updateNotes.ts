@@ -49,7 +49,7 @@ export async function requestNotesUpdate(
       reference: getLimitReference(context, userId, 'notesUpdates'),
       maxRequestCount: MAX_HOURLY_UPDATE_COUNT,
       refusalMessage: "You've updated a lot of notes in one hour.",
-      // The phone's write queue repeats a `rate_limited` call, which would hold up later edits.
+      // The phone's write queue repeats a `rate_limited` call, which would block later edits.
       refusalCode: 'invalid_request',
     });
   }
