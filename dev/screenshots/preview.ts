@@ -11,6 +11,13 @@ const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 /** Longer than the app's transitions. */
 const SETTLE_MS = 400;
 
+/** Chromium drops a media query's change event when the page reads the query first, so the script repeats the event. */
+const COLOR_SCHEME_SCRIPT = `
+  const darkQuery = matchMedia('(prefers-color-scheme: dark)');
+  const createQuery = matchMedia;
+  window.matchMedia = (query) => (query === darkQuery.media ? darkQuery : createQuery(query));
+  window.announceColorScheme = () => darkQuery.dispatchEvent(new MediaQueryListEvent('change', { matches: darkQuery.matches }));`;
+
 /** One phone-sized browser tab that shows the dev app. */
 export interface Preview {
   page: Page;
@@ -38,6 +45,7 @@ export async function openPreview(
   });
   // Without its sockets to Metro, the page does not reload when a file is saved.
   await context.routeWebSocket(/.*/, () => undefined);
+  await context.addInitScript(COLOR_SCHEME_SCRIPT);
   const page = await context.newPage();
   page.setDefaultTimeout(60_000);
   page.on('pageerror', (error) => console.error(`Page error: ${error.message}`));
@@ -58,6 +66,7 @@ export async function openPreview(
 
   async function saveScreenshot(name: string, colorScheme: 'light' | 'dark'): Promise<void> {
     await page.emulateMedia({ colorScheme });
+    await page.evaluate('announceColorScheme()');
     await page.waitForTimeout(SETTLE_MS);
     await page.screenshot({ path: join(SCREENSHOT_DIRECTORY, `${name}-${colorScheme}.png`) });
   }
