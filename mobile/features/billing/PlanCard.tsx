@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Badge } from '../../components/Badge';
-import { Icon } from '../../components/Icon';
+import { SelectionMark } from '../../components/SelectionMark';
 import { Text } from '../../components/Text';
 import type { BillingPlan } from '../../services/billing';
 
@@ -40,14 +40,7 @@ export function PlanCard({ plan, monthlyPlan, isSelected, onSelect }: PlanCardPr
         isSelected ? 'border-progress bg-activeRow' : 'border-surface bg-surface',
       )}
     >
-      <View
-        className={clsx(
-          'h-[22px] w-[22px] items-center justify-center rounded-full',
-          isSelected ? 'bg-accentFill' : 'border-[1.5px] border-textTertiary',
-        )}
-      >
-        {isSelected && <Icon name="check" size={14} color="white" />}
-      </View>
+      <SelectionMark isSelected={isSelected} size={22} />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Text variant="headline">{plan.period === 'year' ? 'Yearly' : 'Monthly'}</Text>

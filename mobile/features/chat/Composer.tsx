@@ -54,7 +54,7 @@ export function Composer({
   onSend,
 }: ComposerProps): ReactElement {
   const colors = useColors();
-  // The field has no `maxLength`, which would cut a pasted question without a word.
+  // The field has no `maxLength`, which would silently truncate a pasted question.
   const excessLength = draft.trim().length - MAX_QUESTION_LENGTH;
   const canSend = canAsk && draft.trim() !== '' && excessLength <= 0;
   const limitText = formatCount(MAX_QUESTION_LENGTH, 'character');

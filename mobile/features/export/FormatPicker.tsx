@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { ProBadge } from '../../components/Badge';
-import { Icon } from '../../components/Icon';
+import { SelectionMark } from '../../components/SelectionMark';
 import { Text } from '../../components/Text';
 import type { ColorName } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
@@ -42,19 +42,6 @@ function FormatIcon({ format }: { format: ExportFormat }): ReactElement {
         strokeLinejoin="round"
       />
     </Svg>
-  );
-}
-
-function SelectionMark({ isSelected }: { isSelected: boolean }): ReactElement {
-  return (
-    <View
-      className={clsx(
-        'h-5 w-5 items-center justify-center rounded-full',
-        isSelected ? 'bg-accentFill' : 'border-[1.5px] border-textTertiary',
-      )}
-    >
-      {isSelected && <Icon name="check" size={13} color="white" />}
-    </View>
   );
 }
 
@@ -98,7 +85,7 @@ export function FormatPicker({
               {FORMAT_LABELS[format]}
             </Text>
             <View className="min-h-6 justify-center">
-              {isLocked ? <ProBadge /> : <SelectionMark isSelected={isSelected} />}
+              {isLocked ? <ProBadge /> : <SelectionMark isSelected={isSelected} size={20} />}
             </View>
           </Pressable>
         );

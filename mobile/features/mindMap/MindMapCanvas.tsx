@@ -100,13 +100,13 @@ export function MindMapCanvas({
   // The node that the user toggled stays under their finger while the others make room.
   const toggledNodeId = useRef<string>(undefined);
   const previousLayout = useRef(layout);
-  const keepToggledNodeInPlace = useEffectEvent(() => {
+  const preserveToggledNodePosition = useEffectEvent(() => {
     const nodeId = toggledNodeId.current;
     panZoom.followContent(findNodeY(layout, nodeId) - findNodeY(previousLayout.current, nodeId));
     previousLayout.current = layout;
     toggledNodeId.current = undefined;
   });
-  useLayoutEffect(() => keepToggledNodeInPlace(), [layout, size.width, viewportHeight]);
+  useLayoutEffect(() => preserveToggledNodePosition(), [layout, size.width, viewportHeight]);
   const handleToggle = useCallback(
     (nodeId: string) => {
       toggledNodeId.current = nodeId;

@@ -4,8 +4,8 @@ import Svg, { Path } from 'react-native-svg';
 import { useColors } from '../../theme/useColors';
 import type { Link } from './mindMapLayout';
 
-const TRUNK_WIDTH = 3;
-const TWIG_WIDTH = 2;
+const SECTION_LINK_WIDTH = 3;
+const POINT_LINK_WIDTH = 2;
 /** Android draws an SVG into a bitmap, so the rest of a long link is a plain view. */
 const MAX_BEND_HEIGHT = 140;
 
@@ -13,14 +13,14 @@ const MAX_BEND_HEIGHT = 140;
 export const MindMapLink = memo(function MindMapLink({ link }: { link: Link }): ReactElement {
   const { node, to } = link;
   const color = useColors()[node.color];
-  const isTrunk = node.depth === 1;
-  const strokeWidth = isTrunk ? TRUNK_WIDTH : TWIG_WIDTH;
+  const isSectionLink = node.depth === 1;
+  const strokeWidth = isSectionLink ? SECTION_LINK_WIDTH : POINT_LINK_WIDTH;
   // Views snap to whole pixels, so the stroke's edge, not its center, must lie on the lane.
-  const from = { ...link.from, x: link.from.x + (isTrunk ? strokeWidth / 2 : 0) };
-  const bendHeight = Math.min(isTrunk ? MAX_BEND_HEIGHT : Infinity, Math.abs(from.y - to.y));
+  const from = { ...link.from, x: link.from.x + (isSectionLink ? strokeWidth / 2 : 0) };
+  const bendHeight = Math.min(isSectionLink ? MAX_BEND_HEIGHT : Infinity, Math.abs(from.y - to.y));
   const bendY = to.y + Math.sign(from.y - to.y) * bendHeight;
   const middleX = (from.x + to.x) / 2;
-  const controlPoints = isTrunk
+  const controlPoints = isSectionLink
     ? `${from.x} ${(bendY + 3 * to.y) / 4} ${from.x} ${to.y}`
     : `${middleX} ${bendY} ${middleX} ${to.y}`;
   const left = link.from.x - strokeWidth;
@@ -29,7 +29,7 @@ export const MindMapLink = memo(function MindMapLink({ link }: { link: Link }): 
   const height = bendHeight + 2 * strokeWidth;
   return (
     <>
-      {isTrunk && (
+      {isSectionLink && (
         <View
           className="absolute"
           style={{

@@ -32,8 +32,8 @@ export function getFitScale({ contentSize, viewportSize }: ViewportGeometry): nu
 /** Content that fits is centered; larger content can move until its edge meets the viewport's. */
 export function getOffsetRange(contentLength: number, viewportLength: number): [number, number] {
   'worklet';
-  const slack = viewportLength - contentLength;
-  return slack >= 0 ? [slack / 2, slack / 2] : [slack, 0];
+  const freeLength = viewportLength - contentLength;
+  return freeLength >= 0 ? [freeLength / 2, freeLength / 2] : [freeLength, 0];
 }
 
 function clampValue(value: number, [min, max]: [number, number]): number {

@@ -20,7 +20,7 @@ import { useFollowPlayback } from '../transcript/useFollowPlayback';
 import { CompactPodcastPlayer, PodcastPlayer } from './PodcastPlayer';
 import { ScriptRow } from './ScriptRow';
 
-/** Where in the viewport the spoken line comes to rest; 0 is the top. */
+/** The viewport position that the spoken line scrolls to; 0 is the top. */
 const FOLLOW_POSITION = 0.6;
 /** The distance from the player's bottom edge to the middle of its controls. */
 const CONTROLS_OFFSET = 44;

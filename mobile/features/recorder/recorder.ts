@@ -121,8 +121,9 @@ export async function openRecorder({
         setState({ ...stopped, cause: 'limit' });
         await save();
       }
-    } catch {
+    } catch (error) {
       // The phone's storage failed. The persisted draft is offered again by the next `start`.
+      console.warn('Finishing the recording failed', error);
       if (getState().phase === 'stopping') setState({ phase: 'failed' });
     }
   }
@@ -177,7 +178,8 @@ export async function openRecorder({
       if (await recoverDraft()) return;
       if (await microphone.requestPermission()) await openSession(options);
       else setState({ phase: 'denied' });
-    } catch {
+    } catch (error) {
+      console.warn('Starting the recording failed', error);
       await closeSession();
       setState({ phase: 'failed' });
     }
@@ -218,8 +220,9 @@ export async function openRecorder({
       try {
         if (!session?.getStatus().isRecording) session?.record(MAX_DURATION_MS - state.elapsedMs);
         setState({ ...state, phase: 'recording' });
-      } catch {
+      } catch (error) {
         // A call still holds the microphone.
+        console.warn('Resuming the recording failed', error);
         setState({ ...state, phase: 'interrupted' });
       }
     },

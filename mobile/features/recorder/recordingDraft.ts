@@ -52,7 +52,7 @@ export function removeDraft(userId: string): Promise<void> {
 let pendingMove: Promise<unknown> = Promise.resolve();
 
 /** Never rejects: after a failure, as on a full disk, the audio is still usable at `sourcePath`. */
-function moveOnce(files: FileStore, sourcePath: string, path: string): Promise<unknown> {
+function moveFileOnce(files: FileStore, sourcePath: string, path: string): Promise<unknown> {
   const move = pendingMove.then(async () => {
     if ((await files.getSize(sourcePath)) !== null) await files.move(sourcePath, path);
   });
@@ -67,7 +67,7 @@ export async function collectAudio(
   draft: RecordingDraft,
 ): Promise<RecordedAudio | null> {
   const outboxPath = `${getStoragePrefix(userId, 'outbox')}/recordings/${draft.id}.aac`;
-  await moveOnce(files, draft.capturePath, outboxPath);
+  await moveFileOnce(files, draft.capturePath, outboxPath);
   for (const path of [draft.capturePath, outboxPath]) {
     const sizeBytes = await files.getSize(path);
     if (sizeBytes) return { path, sizeBytes, durationMs: await measureAdtsDurationMs(files, path) };

@@ -19,7 +19,7 @@ import { useFollowPlayback } from './useFollowPlayback';
 import { useTranscriptSearch } from './useTranscriptSearch';
 
 const MIN_WIDTH_FOR_COLUMNS = 600;
-/** Where in the viewport a followed row comes to rest; 0 is the top. */
+/** The viewport position that a followed row scrolls to; 0 is the top. */
 const FOLLOW_POSITION = 0.25;
 
 interface TranscriptTabProps extends SourceTabProps {

@@ -76,7 +76,7 @@ export async function sendUpload(
     onProgress: reportProgress,
   });
   if (signal.aborted) return;
-  await saveMarks(dependencies, uploads.find(upload.id) ?? upload);
+  await saveMarks(dependencies, uploads.findUpload(upload.id) ?? upload);
   await removeUploadFiles(dependencies.files, upload);
   await uploads.remove(upload.id);
 }

@@ -56,7 +56,7 @@ export async function openUploadQueue(
   /** A crash during `addFile` leaves a copy without an entry. Recordings are kept elsewhere. */
   async function removeOrphanedCopies(): Promise<void> {
     for (const name of await files.list(copyDirectory)) {
-      if (!uploads.find(name.replace(/\.subtitles$/, '')))
+      if (!uploads.findUpload(name.replace(/\.subtitles$/, '')))
         await files.remove(`${copyDirectory}/${name}`);
     }
   }
@@ -104,8 +104,9 @@ export async function openUploadQueue(
         await processUpload(upload, request.signal);
         retryCount = 0;
       }
-    } catch {
+    } catch (error) {
       // The server or the phone's storage did not answer. The upload stays pending.
+      console.warn(`Upload attempt ${retryCount + 1} failed`, error);
       const delayMs = Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** retryCount);
       retryCount += 1;
       if (!isStopped) retryTimer = setTimeout(processUploads, delayMs);
@@ -162,7 +163,7 @@ export async function openUploadQueue(
     edit: uploads.update,
 
     async retry(uploadId) {
-      const upload = uploads.find(uploadId);
+      const upload = uploads.findUpload(uploadId);
       if (upload?.state === 'failed') {
         // The ID of a deleted source cannot be used again.
         const isSourceDeleted = upload.failure?.code === 'not_found';
@@ -173,7 +174,7 @@ export async function openUploadQueue(
     },
 
     async cancel(uploadId) {
-      const upload = uploads.find(uploadId);
+      const upload = uploads.findUpload(uploadId);
       if (!upload) return;
       if (store.getState().transfer?.uploadId === uploadId) request?.abort();
       await uploads.update(uploadId, { state: 'cancelled', failure: null });

@@ -15,7 +15,7 @@ export interface UploadState {
 /** The persisted list of one account's uploads. */
 export interface UploadStore {
   store: StoreApi<UploadState>;
-  find(uploadId: string): Upload | undefined;
+  findUpload(uploadId: string): Upload | undefined;
   /** Rejects, and lists nothing, when the entry cannot be persisted. */
   add(upload: Upload): Promise<void>;
   update(uploadId: string, fields: Partial<Upload>): Promise<void>;
@@ -33,14 +33,14 @@ export async function openUploadStore(userId: string): Promise<UploadStore> {
     isWaitingToRetry: false,
   }));
 
-  const find: UploadStore['find'] = (uploadId) =>
+  const findUpload: UploadStore['findUpload'] = (uploadId) =>
     store.getState().uploads.find(({ id }) => id === uploadId);
   const persistUpload = (upload: Upload): Promise<void> =>
     AsyncStorage.setItem(`${keyPrefix}/${upload.id}`, JSON.stringify(upload));
 
   return {
     store,
-    find,
+    findUpload,
     async add(upload) {
       await persistUpload(upload);
       store.setState(({ uploads }) => ({
@@ -53,7 +53,7 @@ export async function openUploadStore(userId: string): Promise<UploadStore> {
           upload.id === uploadId ? { ...upload, ...fields } : upload,
         ),
       }));
-      const upload = find(uploadId);
+      const upload = findUpload(uploadId);
       if (upload) await persistUpload(upload);
     },
     async remove(uploadId) {

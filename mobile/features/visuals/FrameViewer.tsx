@@ -32,7 +32,7 @@ export function FrameViewer({
   const item = items[index];
   if (!item) return null;
 
-  function moveBy(step: number): void {
+  function changeFrame(step: number): void {
     if (!items[index + step]) return;
     playHaptic('selection');
     setIndex(index + step);
@@ -71,7 +71,7 @@ export function FrameViewer({
                 key={`${item.frame.id} ${size.width} ${size.height}`}
                 item={item}
                 viewportSize={size}
-                onSwipe={moveBy}
+                onSwipe={changeFrame}
               />
             )}
           </MeasuredView>
@@ -81,7 +81,7 @@ export function FrameViewer({
               icon="chevronLeft"
               label="Previous"
               isDisabled={index === 0}
-              onPress={() => moveBy(-1)}
+              onPress={() => changeFrame(-1)}
             />
             <Button
               label="Show in transcript"
@@ -94,7 +94,7 @@ export function FrameViewer({
               icon="chevronRight"
               label="Next"
               isDisabled={index === items.length - 1}
-              onPress={() => moveBy(1)}
+              onPress={() => changeFrame(1)}
             />
           </View>
         </View>
