@@ -163,10 +163,7 @@ export function createClauseMatchers(
 const UNSTABLE_SUFFIX_LENGTH = 2;
 
 /** Every word that matches one of `clauses` begins with one of these. Scanning for them is cheap. */
-export function getWordBeginnings(
-  clauses: Clause[],
-  languages: readonly SpokenLanguage[],
-): string[] {
+export function getWordPrefixes(clauses: Clause[], languages: readonly SpokenLanguage[]): string[] {
   const words = clauses.flatMap((clause) => clause.words).filter(({ match }) => match !== 'any');
   return words.map(({ word }) => {
     const stemLength = Math.min(...languages.map((language) => stemWord(word, language).length));

@@ -74,7 +74,7 @@ function locateClauses(
 }
 
 /** Takes for each clause the occurrence nearest to where the query, starting at `queryStart`, has it. */
-function matchAt(
+function findMatchAt(
   clauses: LocatedClause[],
   queryStart: number,
   maxMissingWeight: number,
@@ -143,7 +143,7 @@ function findMatches(
     for (const { positions } of variants) {
       for (const position of positions) {
         if (kind && getPositionKind(position) !== kind) continue;
-        const match = matchAt(clauses, position - wordOffset, maxMissingWeight);
+        const match = findMatchAt(clauses, position - wordOffset, maxMissingWeight);
         if (match) matches.push(match);
       }
     }

@@ -2,7 +2,7 @@ import type { SpokenLanguage } from '../languages';
 import type { EntryKind, SearchDocument } from './document';
 import type { Candidate } from './occurrences';
 import { locateWords, type LocatedDocument } from './positions';
-import { createClauseMatchers, getWordBeginnings, parseQuery } from './query';
+import { createClauseMatchers, getWordPrefixes, parseQuery } from './query';
 import { rankSources } from './ranker';
 import { buildSearchResult, type SearchPage } from './results';
 import { foldText } from './tokenizer';
@@ -33,10 +33,10 @@ export function createDocumentSearch(
       const requiredClauses = createClauseMatchers(clauses, searchDocument.languages).filter(
         (clause) => clause.isRequired,
       );
-      const beginnings = getWordBeginnings(requiredClauses, searchDocument.languages);
+      const prefixes = getWordPrefixes(requiredClauses, searchDocument.languages);
       const { document, wordPositions } = locateWords(searchDocument, ({ text }) => {
         const foldedText = foldText(text);
-        return beginnings.some((beginning) => foldedText.includes(beginning));
+        return prefixes.some((prefix) => foldedText.includes(prefix));
       });
       if (wordPositions.size === 0) return;
       candidates.push({ sourceId: document.sourceId, clauses: requiredClauses, wordPositions });

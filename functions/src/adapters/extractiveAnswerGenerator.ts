@@ -53,12 +53,12 @@ function selectQuotes({ intent, passages }: Retrieval): Quote[] {
     .find(({ passage }) => passage.relevance >= MIN_ANSWER_RELEVANCE);
   if (!bestQuote) return [];
   const minWeight = intent === 'fact' ? MIN_FACT_WEIGHT_RATIO * weighQuote(bestQuote) : 0;
-  const isWorthAdding = (quote: Quote): boolean =>
+  const shouldAddQuote = (quote: Quote): boolean =>
     quote.passage.relevance >= MIN_ADDED_RELEVANCE &&
     weighQuote(quote) >= minWeight &&
     quote.sentences.some(({ wordCount }) => wordCount >= MIN_ADDED_WORD_COUNT);
   return quotes
-    .filter((quote) => quote === bestQuote || isWorthAdding(quote))
+    .filter((quote) => quote === bestQuote || shouldAddQuote(quote))
     .slice(0, MAX_QUOTE_COUNT);
 }
 
@@ -91,7 +91,7 @@ function formatQuote({ passage, sentences }: Quote): string {
     .join(' ');
 }
 
-/** Keeps a near miss from reading as an answer to the question as it was asked. */
+/** Names the missing words, so that a partial match is not taken for a full answer. */
 function formatCaveat({ missingWords }: Passage): string {
   if (missingWords.length === 0) return '';
   return `**No mention of ${missingWords.map((word) => `“${word}”`).join(' or ')}.** This comes closest: `;

@@ -4,14 +4,14 @@ import { parseQuestion, type QuestionText } from './question';
 /** A pronoun that stands for the previous subject, but not as in "did they say" or "is it safe to". */
 const PRONOUN_PATTERN =
   /\b(?:it|they)\b(?! (?:say|said|mention|talk|discuss|decide|think|\w+ (?:to|that)\b))|\b(?:its|them|their|those)\b|\b(?:that|this)(?: \w+)?\W*$|它|それ/i;
-/** Leans on the conversation without needing its subject, as in "And caffeine?". */
+/** Depends on the conversation without needing its subject, as in "And caffeine?". */
 const ELLIPSIS_PATTERN =
   /^(?:and|but|so|what about|how about|y|et|und|e|а|и)\s|\b(?:he|his|she|her|then|instead)\b|呢/i;
 /** Asks for more of the same, as in "Tell me more" and "Why?". */
 const CONTINUATION_PATTERN =
   /^(?:(?:and|but|so|please|can you|could you|tell me|give me|say|is there|anything|what|more|else|go on|continue|keep going|elaborate|explain|expand|why|how|really|is|was|an?|another|examples?|details?|about|on|that|this|it|not|come)\b\W*)+$/i;
 const WHOLE_SOURCE_PATTERN = /^what\W+(?:is|s|was) (?:this|it) about/i;
-/** A question with more subject words stands on its own, whatever pronouns it has. */
+/** A question with more subject words is standalone, whatever pronouns it has. */
 const MAX_DEPENDENT_TERM_COUNT = 3;
 const SUBJECT_TERM_COUNT = 2;
 

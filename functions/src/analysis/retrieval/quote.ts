@@ -1,5 +1,5 @@
+import { sumValues } from '../sumValues';
 import { weighSentence, type Passage, type PassageSentence } from './passage';
-import { sumValues } from './sourceAnalysis';
 
 const MAX_MATCHED_WORD_COUNT = 45;
 /** A quote continues to this length, since the answer usually follows the words that were asked about. */

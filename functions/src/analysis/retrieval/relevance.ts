@@ -1,5 +1,6 @@
+import { sumValues } from '../sumValues';
 import { isSubjectTerm, type Question } from './question';
-import { saturateCount, sumValues, type SourceAnalysis } from './sourceAnalysis';
+import { saturateCount, type SourceAnalysis } from './sourceAnalysis';
 import type { Window } from './tracks';
 
 /** The occurrences of one term in a window and in the ranges around it. */

@@ -1,8 +1,9 @@
 import { computeInverseFrequency } from '@cuebook/core/search/occurrences';
+import { sumValues } from '../sumValues';
 import { weighSentence } from './passage';
 import type { Question } from './question';
 import type { WindowCounts } from './relevance';
-import { saturateCount, sumValues, type SourceAnalysis } from './sourceAnalysis';
+import { saturateCount, type SourceAnalysis } from './sourceAnalysis';
 import { countWords, splitIntoWindows, type Track, type Window } from './tracks';
 
 // The score is linear in these features. The weights were fitted on QMSum meetings outside the
@@ -80,15 +81,15 @@ function countTerm(
   { start, end }: Window,
   nearbyWordCount: number,
 ): WindowCounts {
-  const countBetween = (from: number, to: number): number =>
+  const countOffsetsInRange = (from: number, to: number): number =>
     offsets.reduce((count, offset) => count + Number(offset >= from && offset < to), 0);
   const chapterWordCount = CHAPTER_RANGE_FACTOR * nearbyWordCount;
   return {
-    passage: countBetween(start, end),
-    opening: countBetween(start, (start + end) / 2),
-    preceding: countBetween(start - nearbyWordCount, start),
-    following: countBetween(end, end + nearbyWordCount),
-    chapter: countBetween(start - chapterWordCount, end + chapterWordCount),
+    passage: countOffsetsInRange(start, end),
+    opening: countOffsetsInRange(start, (start + end) / 2),
+    preceding: countOffsetsInRange(start - nearbyWordCount, start),
+    following: countOffsetsInRange(end, end + nearbyWordCount),
+    chapter: countOffsetsInRange(start - chapterWordCount, end + chapterWordCount),
   };
 }
 

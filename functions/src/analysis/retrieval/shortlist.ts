@@ -5,8 +5,9 @@ import {
   type Candidate,
   type Variant,
 } from '@cuebook/core/search/occurrences';
+import { sumValues } from '../sumValues';
 import type { Question } from './question';
-import { saturateCount, sumValues } from './sourceAnalysis';
+import { saturateCount } from './sourceAnalysis';
 import { MAX_PASSAGE_WORD_COUNT } from './tracks';
 
 const SOURCE_COVERAGE_WEIGHT = 0.8;

@@ -1,5 +1,6 @@
 import type { SearchDocument } from '@cuebook/core/search/document';
 import { createClauseMatchers } from '@cuebook/core/search/query';
+import { sumValues } from '../sumValues';
 import { getQuestionClauses, type Question } from './question';
 import { findSpeakerMentions } from './speakerMentions';
 import {
@@ -31,10 +32,6 @@ export interface SourceAnalysis {
   blockCount: number;
   terms: TermStatistics[];
   namedSpeakers: string[];
-}
-
-export function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
 }
 
 /** Maps a count to the range from 0 to 1; `halfCount` gives one half. */

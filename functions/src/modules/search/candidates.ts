@@ -2,7 +2,7 @@ import type { SpokenLanguage } from '@cuebook/core/languages';
 import type { Candidate } from '@cuebook/core/search/occurrences';
 import {
   createClauseMatchers,
-  getWordBeginnings,
+  getWordPrefixes,
   type Clause,
   type ClauseMatcher,
 } from '@cuebook/core/search/query';
@@ -26,7 +26,7 @@ export async function findCandidates(index: LibraryIndex, query: Clause[]): Prom
   const requiredClauses = query.filter((clause) => clause.isRequired);
   const shardIndexes = requiredClauses.flatMap((clause) => clause.words).flatMap(getQueryShards);
   const shards = await index.readShards([...new Set(shardIndexes)]);
-  const wordPattern = createWordPattern(getWordBeginnings(requiredClauses, index.languages));
+  const wordPattern = createWordPattern(getWordPrefixes(requiredClauses, index.languages));
 
   // Sources in the same languages share matchers, so each distinct word is stemmed once.
   const matchersByLanguages = new Map<string, LanguageMatchers>();

@@ -77,9 +77,9 @@ export function decodeHeader(posting: string): { sourceId: string; languageList:
   };
 }
 
-/** Matches a word with one of `beginnings`, which are folded words, and its encoded positions. */
-export function createWordPattern(beginnings: string[]): RegExp {
-  return new RegExp(` ((?:${beginnings.join('|')})[^ :]*):([^ ]+)`, 'g');
+/** Matches a word with one of `prefixes`, which are folded words, and its encoded positions. */
+export function createWordPattern(prefixes: string[]): RegExp {
+  return new RegExp(` ((?:${prefixes.join('|')})[^ :]*):([^ ]+)`, 'g');
 }
 
 const COMMA_CODE = ','.charCodeAt(0);
