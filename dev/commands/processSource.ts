@@ -4,7 +4,7 @@ import { spokenLanguageSchema } from '@cuebook/core/languages';
 import type { Source } from '@cuebook/core/source';
 import { readSourceContent } from '@cuebook/functions/modules/content/sourceStore';
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { addFile, addLink, waitUntilProcessed } from '../stack/addSource';
 import { readModelSettings } from '../stack/environment';
@@ -25,6 +25,15 @@ const { values, positionals } = parseArgs({
   },
 });
 
+function isFile(path: string): boolean {
+  return statSync(path, { throwIfNoEntry: false })?.isFile() ?? false;
+}
+
+/** A scheme, or a host followed by a path, anywhere in the text. */
+function isLink(text: string): boolean {
+  return /:\/\/|\w\.[a-z]{2,}\//i.test(text);
+}
+
 let lastProgress = '';
 function printProgress({ status, stepsDone, transcriptProgress }: Source): void {
   const progress = `${status}: transcript ${Math.round(transcriptProgress * 100)}%, done [${stepsDone.join(', ')}]`;
@@ -42,7 +51,7 @@ async function processSource(client: StackClient, input: string): Promise<object
   const account = await client.openAccount(`${randomUUID()}@example.com`, { plan: 'pro' });
   const path = resolveArgumentPath(input);
   const subtitlePath = values.subtitles && resolveArgumentPath(values.subtitles);
-  const { id: sourceId } = existsSync(path)
+  const { id: sourceId } = isFile(path)
     ? await addFile(account, path, { sourceLang, subtitlePath })
     : await addLink(account, input, { sourceLang });
 
@@ -71,6 +80,15 @@ const [input] = positionals;
 if (input === undefined || positionals.length > 1) {
   console.error(USAGE);
   process.exit(2);
+}
+
+const missingPath = [isLink(input) ? undefined : input, values.subtitles].find(
+  (path) => path !== undefined && !isFile(resolveArgumentPath(path)),
+);
+if (missingPath !== undefined) {
+  console.error(`${missingPath} is not a file`);
+  console.log(JSON.stringify({ errorCode: 'invalid_request' }));
+  process.exit(1);
 }
 
 const result = await withStack(async (addresses) => {

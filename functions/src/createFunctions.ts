@@ -70,7 +70,7 @@ export function createFunctions({
         memory: task.memory,
         timeoutSeconds: task.timeoutSeconds,
         concurrency: task.instanceConcurrency,
-        retryConfig: { maxAttempts: task.maxAttempts, minBackoffSeconds: 5 },
+        retryConfig: { maxAttempts: task.maxAttempts, minBackoffSeconds: 20 },
         rateLimits: {
           maxConcurrentDispatches: Math.min(task.maxConcurrentDispatches, maxConcurrentTasks),
         },
