@@ -14,6 +14,7 @@ import {
   where,
   type Firestore,
   type Query,
+  type QuerySnapshot,
 } from 'firebase/firestore';
 import type { z } from 'zod';
 
@@ -40,13 +41,16 @@ function getContentQueries(
   };
 }
 
+/** `getDocsFromServer` can throw synchronously, which would leave parallel fetches' rejections unhandled. */
+async function fetchSnapshot(documentQuery: Query): Promise<QuerySnapshot> {
+  return getDocsFromServer(documentQuery);
+}
+
 async function fetchDocuments<Document>(
   documentQuery: Query,
   schema: z.ZodType<Document>,
 ): Promise<Document[]> {
-  return (await getDocsFromServer(documentQuery)).docs.map((document) =>
-    schema.parse(document.data()),
-  );
+  return (await fetchSnapshot(documentQuery)).docs.map((document) => schema.parse(document.data()));
 }
 
 /** Only the translation pages of `source.targetLang` are read. */
@@ -60,7 +64,7 @@ export async function fetchContent(
     fetchDocuments(queries.segmentPages, segmentPageSchema),
     fetchDocuments(queries.translations, translationSchema),
     fetchDocuments(queries.translationPages, translationPageSchema),
-    getDocsFromServer(queries.results),
+    fetchSnapshot(queries.results),
   ]);
   function parseResult<Result>(resultId: ResultId, schema: z.ZodType<Result>): Result | null {
     const document = results.docs.find(({ id }) => id === resultId);
