@@ -69,11 +69,11 @@ function LibraryIllustration(): ReactElement {
 export function EmptyLibrary(): ReactElement {
   const isOnline = useIsOnline();
   const startRecording = useStartRecording();
-  const hasRoomForIllustration = !useIsShortScreen();
+  const hasSpaceForIllustration = !useIsShortScreen();
   const isFree = useUser().data?.plan === 'free';
   return (
     <EmptyState
-      illustration={hasRoomForIllustration && <LibraryIllustration />}
+      illustration={hasSpaceForIllustration && <LibraryIllustration />}
       title="Add your first video or recording"
       message="Get a summary, a transcript and a mind map, each line linked to its moment."
     >

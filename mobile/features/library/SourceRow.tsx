@@ -6,6 +6,7 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon, type IconName } from '../../components/Icon';
+import { SelectionMark } from '../../components/SelectionMark';
 import { SourceCover } from '../../components/SourceCover';
 import { Text } from '../../components/Text';
 import { openSource } from '../navigation/navigation';
@@ -46,19 +47,6 @@ function RetryButton({ source }: { source: Source }): ReactElement {
       onPress={retry.start}
       className="mr-3"
     />
-  );
-}
-
-function SelectionMark({ isSelected }: { isSelected: boolean }): ReactElement {
-  return (
-    <View
-      className={clsx(
-        'h-6 w-6 items-center justify-center rounded-full',
-        isSelected ? 'bg-accentFill' : 'border-2 border-textTertiary',
-      )}
-    >
-      {isSelected && <Icon name="check" size={16} color="white" />}
-    </View>
   );
 }
 
@@ -107,7 +95,7 @@ export const SourceRow = memo(function SourceRow({
           disabled={isSelecting && upload !== undefined}
           className="flex-1 flex-row items-center gap-3 p-3 active:opacity-60"
         >
-          {isSelecting && !upload && <SelectionMark isSelected={isSelected} />}
+          {isSelecting && !upload && <SelectionMark isSelected={isSelected} size={24} />}
           <SourceCover source={source} />
           <View className="flex-1 gap-1">
             <Text variant="headline" numberOfLines={2}>

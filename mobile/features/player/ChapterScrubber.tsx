@@ -65,7 +65,7 @@ export function ChapterScrubber({ sections, bookmarkTimesMs }: ChapterScrubberPr
   const sectionIndex = findIndexAtTime(sections, positionMs);
   const section = sections[sectionIndex];
 
-  function dragTo(timeMs: number | null): void {
+  function setDragTime(timeMs: number | null): void {
     if (timeMs !== null && findIndexAtTime(sections, timeMs) !== sectionIndex)
       playHaptic('selection');
     setDragMs(timeMs);
@@ -92,7 +92,7 @@ export function ChapterScrubber({ sections, bookmarkTimesMs }: ChapterScrubberPr
         <SeekSlider
           label="Playback position"
           dragMs={dragMs}
-          onDrag={dragTo}
+          onDrag={setDragTime}
           thumbColor={colors.progress}
           style={{ height: 36, marginHorizontal: 4 }}
         />

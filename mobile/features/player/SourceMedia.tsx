@@ -68,7 +68,7 @@ export function SourceMedia({ source }: { source: Source }): ReactElement | null
   const { video, mediaKey, mimeType, title } = source;
   const isLink = video !== null;
 
-  // A new connection, or a rendition that replaces the upload, deserves another attempt.
+  // Playback is retried after a reconnection, and when a rendition replaces the upload.
   useEffect(
     () => playback.reportFailure(isLink && !isOnline),
     [playback, isLink, isOnline, mediaKey],

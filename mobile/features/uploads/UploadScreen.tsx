@@ -150,7 +150,7 @@ function UploadDetails({ upload }: { upload: Upload }): ReactElement {
   );
 }
 
-/** A file or recording that is still on the phone. It gives way to Source Detail once it is uploaded. */
+/** A file or recording that is still on the phone. Source Detail replaces it once it is uploaded. */
 export function UploadScreen({ uploadId }: { uploadId: string }): ReactElement {
   const upload = useUploads().find(({ id }) => id === uploadId);
   const [lastUpload, setLastUpload] = useState(upload);
