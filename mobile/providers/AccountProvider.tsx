@@ -1,13 +1,13 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { onAuthStateChanged } from 'firebase/auth';
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import type { Account } from './account';
 import {
   closeAccount,
   createQueryClient,
   openAccount,
   removeAccountCache,
-  type Account,
-} from './account';
+} from './accountLifecycle';
 import { useServices } from './ServicesProvider';
 
 const AccountContext = createContext<Account | null>(null);

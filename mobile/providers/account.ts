@@ -1,21 +1,14 @@
-import { hasErrorCode } from '@cuebook/core/errors';
-import { QueryClient } from '@tanstack/react-query';
-import type { User as FirebaseUser } from 'firebase/auth';
+import type { QueryClient } from '@tanstack/react-query';
 import type { Firestore } from 'firebase/firestore';
-import { cacheSentDeletion } from '../features/library/sourceCache';
-import { createCacheFiles, type CacheFiles } from '../features/offline/cacheFiles';
-import { createMediaCache, type MediaCache } from '../features/offline/mediaCache';
-import { removeStorageArea } from '../features/offline/storageLayout';
-import { openWriteQueue, type WriteQueue } from '../features/offline/writeQueue';
-import { sendWrite } from '../features/offline/writes';
-import { openRecorder, type Recorder } from '../features/recorder/recorder';
-import { cacheSentWrite } from '../features/source/contentCache';
-import { openUploadQueue, type UploadQueue } from '../features/uploads/uploadQueue';
-import { createApiClient, type ApiClient } from '../services/apiClient';
+import type { CacheFiles } from '../features/offline/cacheFiles';
+import type { MediaCache } from '../features/offline/mediaCache';
+import type { WriteQueue } from '../features/offline/writeQueue';
+import type { Recorder } from '../features/recorder/recorder';
+import type { UploadQueue } from '../features/uploads/uploadQueue';
+import type { ApiClient } from '../services/apiClient';
 import type { Connectivity } from '../services/connectivity';
 import type { FileStore } from '../services/fileStore';
-import { createMediaStore, type MediaStore } from '../services/mediaStore';
-import type { Services } from '../services/services';
+import type { MediaStore } from '../services/mediaStore';
 
 /** The state and clients of the signed-in user. Nothing in it is shared between accounts. */
 export interface Account {
@@ -32,84 +25,4 @@ export interface Account {
   writeQueue: WriteQueue;
   uploadQueue: UploadQueue;
   recorder: Recorder;
-}
-
-const MAX_QUERY_RETRY_COUNT = 2;
-
-export function createQueryClient(): QueryClient {
-  // Most queries read the phone's cache, so React Query must not pause them while offline.
-  return new QueryClient({
-    defaultOptions: {
-      queries: {
-        networkMode: 'always',
-        retry: (failureCount, error) =>
-          failureCount < MAX_QUERY_RETRY_COUNT && hasErrorCode(error, 'service_unavailable'),
-      },
-      mutations: { networkMode: 'always' },
-    },
-  });
-}
-
-export async function openAccount(
-  { config, firestore, files, connectivity, microphone }: Services,
-  user: FirebaseUser,
-): Promise<Account> {
-  const userId = user.uid;
-  const api = createApiClient(config.apiUrl, () => user.getIdToken());
-  const cacheFiles = createCacheFiles(files, userId);
-  const queryClient = createQueryClient();
-  const mediaStore = createMediaStore({ api, files });
-  const mediaCache = createMediaCache({
-    files,
-    directory: cacheFiles.directory,
-    getUrl: (mediaKey) => mediaStore.getUrl(mediaKey),
-  });
-  const writeQueue = await openWriteQueue({
-    userId,
-    connectivity,
-    async sendWrite(write) {
-      await sendWrite(firestore, api, write);
-      const cache = { userId, cacheFiles, queryClient };
-      cacheSentDeletion(cache, write);
-      await cacheSentWrite(cache, write);
-    },
-  });
-  const uploadQueue = await openUploadQueue({
-    userId,
-    files,
-    mediaStore,
-    writeQueue,
-    connectivity,
-  });
-  const recorder = await openRecorder({ userId, files, microphone, uploadQueue });
-  return {
-    userId,
-    api,
-    firestore,
-    files,
-    connectivity,
-    queryClient,
-    cacheFiles,
-    mediaStore,
-    mediaCache,
-    writeQueue,
-    uploadQueue,
-    recorder,
-  };
-}
-
-/** Stops the account's work and leaves its stored data. */
-export async function closeAccount(account: Account): Promise<void> {
-  await account.recorder.close();
-  account.uploadQueue.stop();
-  account.writeQueue.stop();
-  account.mediaCache.close();
-  await account.cacheFiles.close();
-  account.queryClient.clear();
-}
-
-/** After sign-out. Unsent recordings and edits stay. */
-export async function removeAccountCache(account: Account): Promise<void> {
-  await closeAccount(account);
-  await removeStorageArea(account.files, account.userId, 'cache');
 }

@@ -19,7 +19,7 @@ type Subscribe<Data> = (
 ) => () => void;
 
 /** The cached copy of `cacheName`, without a listener of its own. */
-export function useCachedData<Data>(cacheName: string): { data: Data | null; isPending: boolean } {
+function useCachedData<Data>(cacheName: string): { data: Data | null; isPending: boolean } {
   const account = useAccount();
   const { data = null, isPending } = useQuery({
     queryKey: getCacheKey(account, cacheName),
