@@ -138,6 +138,18 @@ test('continues at the same position after a media URL expires', async () => {
   );
 });
 
+test('plays an opened audio file offline, from a copy with its extension', async () => {
+  const { phone, source } = await launchTranscript({ mimeType: 'audio/mpeg' });
+  const path = `v1/${source.userId}/cache/opened/${source.id}/original.mp3`;
+  await phone.services.files.write(path, 'audio');
+  await phone.quit();
+  await phone.setOnline(false);
+
+  await phone.launch({ url: `/source/${source.id}` });
+
+  expect((await findPlayer()).uri).toBe(phone.services.files.getUri(path));
+});
+
 test('steps through the matches of a search', async () => {
   await launchTranscript();
 

@@ -1,4 +1,4 @@
-import { formatCount } from '@cuebook/core/time';
+import { formatCount } from '@cuebook/core/plurals';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';

@@ -3,11 +3,12 @@ import type { FileStore } from '../../services/fileStore';
 /** `thumbnails` are prefetched; `opened` holds full images and audio, and is evicted oldest first. */
 export type MediaTier = 'thumbnails' | 'opened';
 
+/** `extension` is appended to the cached file's name, for a key that has none. */
 export interface MediaCache {
   /** The path of the cached copy, or null. */
-  findPath(mediaKey: string): Promise<string | null>;
+  findPath(mediaKey: string, extension?: string): Promise<string | null>;
   /** The path of the cached copy, after downloading it if necessary. */
-  loadPath(mediaKey: string, tier: MediaTier): Promise<string>;
+  loadPath(mediaKey: string, tier: MediaTier, extension?: string): Promise<string>;
   /** Makes running downloads discard their files. */
   close(): void;
 }
@@ -37,9 +38,10 @@ export function createMediaCache({
     return `${directory}/${tier}/${sourceId}/${nameSegments.join('_')}`;
   }
 
-  async function findPath(mediaKey: string): Promise<string | null> {
+  async function findPath(mediaKey: string, extension = ''): Promise<string | null> {
     for (const tier of MEDIA_TIERS) {
-      if ((await files.getSize(getPath(mediaKey, tier))) !== null) return getPath(mediaKey, tier);
+      const path = getPath(mediaKey, tier) + extension;
+      if ((await files.getSize(path)) !== null) return path;
     }
     return null;
   }
@@ -63,10 +65,14 @@ export function createMediaCache({
     }
   }
 
-  async function downloadMedia(mediaKey: string, tier: MediaTier): Promise<string> {
-    const cachedPath = await findPath(mediaKey);
+  async function downloadMedia(
+    mediaKey: string,
+    tier: MediaTier,
+    extension: string,
+  ): Promise<string> {
+    const cachedPath = await findPath(mediaKey, extension);
     if (cachedPath) return cachedPath;
-    const path = getPath(mediaKey, tier);
+    const path = getPath(mediaKey, tier) + extension;
     await files.download(await getUrl(mediaKey), path);
     if (isClosed) {
       await files.remove(path);
@@ -78,10 +84,10 @@ export function createMediaCache({
 
   return {
     findPath,
-    loadPath(mediaKey, tier) {
+    loadPath(mediaKey, tier, extension = '') {
       const download =
         runningDownloads.get(mediaKey) ??
-        downloadMedia(mediaKey, tier).finally(() => runningDownloads.delete(mediaKey));
+        downloadMedia(mediaKey, tier, extension).finally(() => runningDownloads.delete(mediaKey));
       runningDownloads.set(mediaKey, download);
       return download;
     },

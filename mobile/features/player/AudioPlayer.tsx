@@ -84,9 +84,9 @@ export function AudioPlayer({
 /** Plays an object from storage, cached for offline listening. */
 export function StoredAudioPlayer({
   mediaKey,
+  mimeType,
   title,
-}: AudioPlayerProps & { mediaKey: string }): ReactElement {
-  // The original upload is streamed: its key has no extension, which iOS needs to open a local file.
-  const { uri, renewUri } = useMediaUri(mediaKey, mediaKey.endsWith('.m4a'));
+}: AudioPlayerProps & { mediaKey: string; mimeType: string }): ReactElement {
+  const { uri, renewUri } = useMediaUri(mediaKey, mimeType);
   return <AudioPlayer uri={uri} title={title} onError={renewUri} />;
 }

@@ -73,7 +73,7 @@ export function ChapterScrubber({ sections, bookmarkTimesMs }: ChapterScrubberPr
 
   return (
     <View>
-      <View className="h-9 justify-center">
+      <View className="h-11 justify-center">
         <View pointerEvents="none" className="absolute inset-x-3.5">
           <ChapterTrack
             sections={sections}
@@ -94,10 +94,10 @@ export function ChapterScrubber({ sections, bookmarkTimesMs }: ChapterScrubberPr
           dragMs={dragMs}
           onDrag={setDragTime}
           thumbColor={colors.progress}
-          style={{ height: 36, marginHorizontal: 4 }}
+          style={{ height: 44, marginHorizontal: 4 }}
         />
       </View>
-      <View className="-mt-1 flex-row items-center gap-2 px-3.5">
+      <View className="-mt-2 flex-row items-center gap-2 px-3.5">
         <Text variant="caption" color="textTertiary" isTabular>
           {formatTimestamp(positionMs)}
         </Text>

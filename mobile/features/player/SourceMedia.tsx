@@ -15,12 +15,14 @@ import { VideoPlayer } from './VideoPlayer';
 
 function StoredVideoPlayer({
   mediaKey,
+  mimeType,
   title,
 }: {
   mediaKey: string;
+  mimeType: string;
   title: string;
 }): ReactElement | null {
-  const { uri, renewUri } = useMediaUri(mediaKey, false);
+  const { uri, renewUri } = useMediaUri(mediaKey, mimeType);
   return uri ? <VideoPlayer uri={uri} title={title} onError={renewUri} /> : null;
 }
 
@@ -77,11 +79,11 @@ export function SourceMedia({ source }: { source: Source }): ReactElement | null
   if (hasFailed) return <PlaybackFailure source={source} />;
   if (isRecording) return null;
   if (mediaKey && !mimeType.startsWith('video/'))
-    return <StoredAudioPlayer mediaKey={mediaKey} title={title} />;
+    return <StoredAudioPlayer mediaKey={mediaKey} mimeType={mimeType} title={title} />;
   return (
     <View className="aspect-video max-h-80 w-full bg-black">
       {video && <EmbeddedPlayer video={video} />}
-      {mediaKey && <StoredVideoPlayer mediaKey={mediaKey} title={title} />}
+      {mediaKey && <StoredVideoPlayer mediaKey={mediaKey} mimeType={mimeType} title={title} />}
     </View>
   );
 }

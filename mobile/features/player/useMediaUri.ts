@@ -7,14 +7,23 @@ import { usePlayback } from './usePlayback';
 /** A second failure within this time is not an expired URL. */
 const MIN_RENEWAL_INTERVAL_MS = 30_000;
 
+/** iOS recognizes a local file by its extension, and the key of an upload has none. */
+const AUDIO_EXTENSIONS: Record<string, string> = {
+  'audio/mp4': '.m4a',
+  'audio/mpeg': '.mp3',
+  'audio/wav': '.wav',
+};
+
 interface MediaUri {
   uri: string | null;
   /** Call when the player fails: a signed URL may have expired. */
   renewUri(): void;
 }
 
-/** The cached file, or a signed URL. With `isCacheable`, the file is also downloaded for offline use. */
-export function useMediaUri(mediaKey: string, isCacheable: boolean): MediaUri {
+/** The cached file, or a signed URL. Audio is also downloaded for offline use. */
+export function useMediaUri(mediaKey: string, mimeType: string): MediaUri {
+  const isCacheable = mimeType in AUDIO_EXTENSIONS;
+  const extension = mediaKey.endsWith('.m4a') ? '' : AUDIO_EXTENSIONS[mimeType];
   const { userId, files, mediaCache, mediaStore } = useAccount();
   const playback = usePlayback();
   const isOnline = useIsOnline();
@@ -23,7 +32,7 @@ export function useMediaUri(mediaKey: string, isCacheable: boolean): MediaUri {
   const { data: uri = null, isError } = useQuery({
     queryKey: [userId, 'mediaUri', mediaKey, renewedAt],
     queryFn: async () => {
-      const path = await mediaCache.findPath(mediaKey);
+      const path = await mediaCache.findPath(mediaKey, extension);
       return path ? files.getUri(path) : mediaStore.getUrl(mediaKey);
     },
     gcTime: 0,
@@ -37,11 +46,11 @@ export function useMediaUri(mediaKey: string, isCacheable: boolean): MediaUri {
   useEffect(() => {
     if (!isCacheable || !isOnline) return;
     mediaCache
-      .loadPath(mediaKey, 'opened')
+      .loadPath(mediaKey, 'opened', extension)
       .catch((error: unknown) =>
         console.warn('Audio download failed; playback streams instead', error),
       );
-  }, [isCacheable, isOnline, mediaCache, mediaKey]);
+  }, [isCacheable, isOnline, mediaCache, mediaKey, extension]);
 
   return {
     uri,

@@ -36,7 +36,8 @@ function PodcastAudio({ audioKey, title }: { audioKey: string; title: string }):
   const playback = usePlayback();
   const isOnline = useIsOnline();
   const hasFailed = usePlaybackState((state) => state.hasFailed);
-  if (!hasFailed) return <StoredAudioPlayer mediaKey={audioKey} title={title} />;
+  if (!hasFailed)
+    return <StoredAudioPlayer mediaKey={audioKey} mimeType="audio/mp4" title={title} />;
   return (
     <InlineError
       className="mx-4 mt-3"
