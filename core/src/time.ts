@@ -1,3 +1,5 @@
+import { formatCount } from './plurals';
+
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -17,11 +19,6 @@ export function formatTimestamp(timeMs: number): string {
   const { hours, minutes, seconds } = splitTime(timeMs);
   const minutesAndSeconds = [minutes, seconds].map((n) => String(n).padStart(2, '0')).join(':');
   return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds;
-}
-
-/** `3 speakers`, `1 speaker`. For English nouns with a regular plural. */
-export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** `4 minutes 12 seconds`, for screen readers. */

@@ -1,5 +1,5 @@
 import type { SourceOptions } from '@cuebook/core/api/sources';
-import { formatCount } from '@cuebook/core/time';
+import { formatCount } from '@cuebook/core/plurals';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';

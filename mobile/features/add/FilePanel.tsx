@@ -1,5 +1,6 @@
 import { formatFileSize } from '@cuebook/core/fileSize';
-import { formatCount, formatDuration } from '@cuebook/core/time';
+import { formatCount } from '@cuebook/core/plurals';
+import { formatDuration } from '@cuebook/core/time';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { GroupedList } from '../../components/GroupedList';

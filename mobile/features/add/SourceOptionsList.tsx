@@ -1,7 +1,7 @@
 import type { SourceOptions } from '@cuebook/core/api/sources';
 import { getLanguageName } from '@cuebook/core/languages';
 import { MAX_SPEAKER_COUNT } from '@cuebook/core/limits';
-import { formatCount } from '@cuebook/core/time';
+import { formatCount } from '@cuebook/core/plurals';
 import { useState, type ReactElement } from 'react';
 import { GroupedList } from '../../components/GroupedList';
 import { InlineError } from '../../components/InlineError';

@@ -1,5 +1,5 @@
 import { getMonthlyResetTime, getUsage, PLAN_LIMITS } from '@cuebook/core/plans';
-import { formatCount } from '@cuebook/core/time';
+import { formatCount } from '@cuebook/core/plurals';
 import type { User } from '@cuebook/core/user';
 import { format } from 'date-fns/format';
 import { z } from 'zod';

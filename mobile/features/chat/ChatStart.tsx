@@ -1,6 +1,6 @@
 import type { ChatScope } from '@cuebook/core/chat';
+import { formatCount } from '@cuebook/core/plurals';
 import type { Source } from '@cuebook/core/source';
-import { formatCount } from '@cuebook/core/time';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';

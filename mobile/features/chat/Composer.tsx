@@ -1,6 +1,6 @@
 import { MAX_QUESTION_LENGTH } from '@cuebook/core/chat';
 import { getUsage } from '@cuebook/core/plans';
-import { formatCount } from '@cuebook/core/time';
+import { formatCount } from '@cuebook/core/plurals';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';

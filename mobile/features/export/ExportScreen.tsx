@@ -1,5 +1,5 @@
 import { formatErrorCode } from '@cuebook/core/errors';
-import { formatCount } from '@cuebook/core/time';
+import { formatCount } from '@cuebook/core/plurals';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { SheetScreen } from '../../components/Sheet';

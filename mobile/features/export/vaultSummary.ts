@@ -1,5 +1,5 @@
 import type { SavedNote } from '@cuebook/core/export/vault';
-import { formatCount } from '@cuebook/core/time';
+import { formatCount } from '@cuebook/core/plurals';
 import type { VaultResult } from './saveToVault';
 
 function describeNote({ path, outcome }: SavedNote, directoryName: string): string {

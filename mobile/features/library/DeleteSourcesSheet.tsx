@@ -1,5 +1,5 @@
+import { formatCount } from '@cuebook/core/plurals';
 import type { Source } from '@cuebook/core/source';
-import { formatCount } from '@cuebook/core/time';
 import type { ReactElement } from 'react';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useSourceEdits } from './queries';

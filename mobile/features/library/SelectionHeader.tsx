@@ -1,5 +1,5 @@
+import { formatCount } from '@cuebook/core/plurals';
 import type { Source } from '@cuebook/core/source';
-import { formatCount } from '@cuebook/core/time';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { BackHandler, View } from 'react-native';

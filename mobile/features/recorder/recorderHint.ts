@@ -1,5 +1,5 @@
 import { MAX_DURATION_SEC } from '@cuebook/core/limits';
-import { formatCount } from '@cuebook/core/time';
+import { formatCount } from '@cuebook/core/plurals';
 import type { IconName } from '../../components/Icon';
 import type { RecorderState } from './recorderState';
 

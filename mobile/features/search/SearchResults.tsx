@@ -1,6 +1,6 @@
+import { formatCount } from '@cuebook/core/plurals';
 import type { EntryKind } from '@cuebook/core/search/document';
 import type { Source } from '@cuebook/core/source';
-import { formatCount } from '@cuebook/core/time';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';

@@ -1,5 +1,5 @@
+import { formatCount } from '@cuebook/core/plurals';
 import { PROCESSING_STEPS, type ProcessingStep, type Source } from '@cuebook/core/source';
-import { formatCount } from '@cuebook/core/time';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Icon } from '../../components/Icon';

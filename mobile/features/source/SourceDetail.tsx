@@ -1,7 +1,8 @@
 import { assembleSegments } from '@cuebook/core/content';
 import type { Section } from '@cuebook/core/notes';
+import { formatCount } from '@cuebook/core/plurals';
 import { getSourceTypeLabel, type Source } from '@cuebook/core/source';
-import { formatCount, formatDuration } from '@cuebook/core/time';
+import { formatDuration } from '@cuebook/core/time';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Collapsible } from '../../components/Collapsible';

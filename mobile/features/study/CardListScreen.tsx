@@ -1,4 +1,4 @@
-import { formatCount } from '@cuebook/core/time';
+import { formatCount } from '@cuebook/core/plurals';
 import { FlashList } from '@shopify/flash-list';
 import { clsx } from 'clsx';
 import { useState, type ReactElement } from 'react';

@@ -1,4 +1,4 @@
-import { formatCount } from '@cuebook/core/time';
+import { formatCount } from '@cuebook/core/plurals';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';

@@ -1,4 +1,4 @@
-import { formatCount } from '@cuebook/core/time';
+import { formatCount } from '@cuebook/core/plurals';
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { AppState, View } from 'react-native';

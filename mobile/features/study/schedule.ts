@@ -1,5 +1,6 @@
+import { formatCount } from '@cuebook/core/plurals';
 import type { Grade, Review } from '@cuebook/core/study';
-import { DAY_MS, formatCount, HOUR_MS, MINUTE_MS } from '@cuebook/core/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@cuebook/core/time';
 import { createEmptyCard, fsrs, Rating, StrategyMode, type Card as MemoryState } from 'ts-fsrs';
 
 export type { MemoryState };

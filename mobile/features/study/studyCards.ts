@@ -1,6 +1,7 @@
+import { formatCount } from '@cuebook/core/plurals';
 import type { Source } from '@cuebook/core/source';
 import type { Card, CardEdit, Deck, Review } from '@cuebook/core/study';
-import { DAY_MS, formatCount } from '@cuebook/core/time';
+import { DAY_MS } from '@cuebook/core/time';
 import { differenceInCalendarDays, endOfDay, isSameDay } from 'date-fns';
 import { formatInterval, replayReviews, type MemoryState } from './schedule';
 

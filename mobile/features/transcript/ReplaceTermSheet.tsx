@@ -1,6 +1,6 @@
 import { MAX_NAME_LENGTH, MAX_SEGMENT_TEXT_LENGTH } from '@cuebook/core/limits';
+import { formatCount } from '@cuebook/core/plurals';
 import type { Source } from '@cuebook/core/source';
-import { formatCount } from '@cuebook/core/time';
 import type { Segment } from '@cuebook/core/transcript';
 import { createTermCorrections } from '@cuebook/core/transcriptEdits';
 import { useMemo, useState, type ReactElement } from 'react';

@@ -1,7 +1,8 @@
 import { formatFileSize } from '@cuebook/core/fileSize';
 import { MAX_TITLE_LENGTH } from '@cuebook/core/limits';
+import { formatCount } from '@cuebook/core/plurals';
 import { getSourceTypeLabel } from '@cuebook/core/source';
-import { formatCount, formatDuration, SECOND_MS } from '@cuebook/core/time';
+import { formatDuration, SECOND_MS } from '@cuebook/core/time';
 import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';

@@ -3,8 +3,8 @@ import { CuebookError } from '@cuebook/core/errors';
 import { getLanguageName } from '@cuebook/core/languages';
 import { getUserCollectionPath } from '@cuebook/core/paths';
 import { getBillableMinutes, getUsage } from '@cuebook/core/plans';
+import { formatCount } from '@cuebook/core/plurals';
 import { sourceSchema } from '@cuebook/core/source';
-import { formatCount } from '@cuebook/core/time';
 import type { ServerContext } from '../../context';
 import { assertWithinLimit, readUser } from '../usage/meters';
 

@@ -1,6 +1,7 @@
 import { CuebookError, type ErrorCode } from '@cuebook/core/errors';
 import { getUserPath } from '@cuebook/core/paths';
-import { formatCount, HOUR_MS, MINUTE_MS } from '@cuebook/core/time';
+import { formatCount } from '@cuebook/core/plurals';
+import { HOUR_MS, MINUTE_MS } from '@cuebook/core/time';
 import { FieldValue, Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import type { ServerContext } from '../../context';
