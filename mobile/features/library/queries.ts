@@ -5,6 +5,7 @@ import { doc, onSnapshot } from 'firebase/firestore';
 import { useEffect, useState } from 'react';
 import { useAccount } from '../../providers/AccountProvider';
 import { updateCachedData } from '../offline/cachedData';
+import { parseDocument } from '../offline/queries';
 import { useIsOnline } from '../offline/useIsOnline';
 import { useEnqueueWrite } from '../offline/useWrites';
 import { SOURCES_CACHE_NAME } from './sourceCache';
@@ -25,7 +26,7 @@ export function useSource(sourceId: string): { data: Source | null; isLoading: b
       { includeMetadataChanges: true },
       (snapshot) => {
         if (snapshot.metadata.fromCache) return;
-        const source = snapshot.exists() ? sourceSchema.parse(snapshot.data()) : null;
+        const source = parseDocument(snapshot, sourceSchema);
         updateCachedData<Source[]>(account, SOURCES_CACHE_NAME, (previous) =>
           replaceSource(previous ?? [], sourceId, source),
         );

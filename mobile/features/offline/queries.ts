@@ -1,12 +1,26 @@
 import { getUserCollectionPath, getUserPath, type UserCollection } from '@cuebook/core/paths';
 import { userSchema, type User } from '@cuebook/core/user';
-import { collection, doc, onSnapshot, type Query } from 'firebase/firestore';
+import { collection, doc, onSnapshot, type DocumentSnapshot, type Query } from 'firebase/firestore';
 import { useMemo } from 'react';
 import type { z } from 'zod';
 import { useAccount } from '../../providers/AccountProvider';
 import { useLiveData, type LiveData } from './useLiveData';
 import { usePendingWrites } from './useWrites';
 import { applyWrites } from './writes';
+
+/**
+ * Null when the document does not exist. While an update of a deleted document awaits its
+ * rejection, the SDK reports a document with only the updated fields; that counts as missing.
+ */
+export function parseDocument<Document>(
+  snapshot: DocumentSnapshot,
+  schema: z.ZodType<Document>,
+): Document | null {
+  if (!snapshot.exists()) return null;
+  return snapshot.metadata.hasPendingWrites
+    ? (schema.safeParse(snapshot.data()).data ?? null)
+    : schema.parse(snapshot.data());
+}
 
 /** Reports each server-confirmed result of `query`, and none of the SDK's offline results. */
 export function watchQuery<Document>(
@@ -20,7 +34,7 @@ export function watchQuery<Document>(
     { includeMetadataChanges: true },
     (snapshot) => {
       if (!snapshot.metadata.fromCache)
-        onDocuments(snapshot.docs.map((document) => schema.parse(document.data())));
+        onDocuments(snapshot.docs.flatMap((document) => parseDocument(document, schema) ?? []));
     },
     onError,
   );
@@ -64,8 +78,8 @@ export function useUser(): LiveData<User | null> {
       doc(firestore, path),
       { includeMetadataChanges: true },
       (snapshot) => {
-        if (!snapshot.metadata.fromCache && snapshot.exists())
-          updateData(() => userSchema.parse(snapshot.data()));
+        const user = snapshot.metadata.fromCache ? null : parseDocument(snapshot, userSchema);
+        if (user) updateData(() => user);
       },
       reportError,
     ),
