@@ -1,9 +1,9 @@
-import type { EntryKind } from './document';
+import { ENTRY_KINDS, type EntryKind } from './document';
 import {
   computeInverseFrequency,
-  countSourcesByClause,
   findNearestPosition,
   findVariants,
+  hasClause,
   type Candidate,
   type Variant,
 } from './occurrences';
@@ -19,8 +19,8 @@ export interface Match {
 export interface RankedSource {
   sourceId: string;
   score: number;
-  /** In position order, without overlaps. Found again on demand, since few sources are shown. */
-  getMatches(): Match[];
+  /** In position order, without overlaps. */
+  matches: Match[];
 }
 
 /** A word further than about two spoken sentences from the others is not part of a match. */
@@ -152,50 +152,96 @@ function findMatches(
 }
 
 /** A word that no source has, such as a typing error, weighs as much as the rarest known word can. */
-function weighClauses(sources: Variant[][][], sourceCount: number): number[] {
-  const frequencies = countSourcesByClause(sources).map(
-    (count) => 1 + computeInverseFrequency(Math.max(1, count), sourceCount),
-  );
+function weighClauses(candidates: Candidate[], sourceCount: number): number[] {
+  const clauses = candidates[0]?.clauses ?? [];
+  if (clauses.length === 1) return [1];
+  const frequencies = clauses.map((clause) => {
+    const count = candidates.filter((candidate) => hasClause(candidate, clause)).length;
+    return 1 + computeInverseFrequency(Math.max(1, count), sourceCount);
+  });
   const frequencySum = frequencies.reduce((sum, frequency) => sum + frequency, 0);
   return frequencies.map((frequency) => frequency / frequencySum);
 }
 
+function computeSourceScore(bestMatchScore: number, matchCount: number): number {
+  return bestMatchScore * (1 + MATCH_COUNT_BONUS * Math.log(matchCount));
+}
+
+/** For each kind, the highest weight of it and of the kinds at lower positions. */
+const MAX_KIND_WEIGHTS = new Map(
+  ENTRY_KINDS.map((kind, index) => [
+    kind,
+    Math.max(...ENTRY_KINDS.slice(0, index + 1).map((lowerKind) => KIND_WEIGHTS[lowerKind])),
+  ]),
+);
+
 /**
- * Ranks by the best match, then by the number of matches, so a source that repeats common words
- * does not outrank one that has the query. Partial matches are sought only when none is complete.
- * `kind` restricts the matches to one kind of entry.
+ * An upper bound of a source's score that visits only the last position of each variant.
+ * Every factor must be at least its counterpart in `findMatchAt`, or results are lost.
+ */
+function computeMaxScore(variantsByClause: Variant[][], weights: number[]): number {
+  let coverage = 0;
+  let positionCount = 0;
+  let lastPosition = 0;
+  variantsByClause.forEach((variants, index) => {
+    let maxStrength = 0;
+    for (const { positions, strength } of variants) {
+      maxStrength = Math.max(maxStrength, strength, TITLE_CONTEXT_STRENGTH);
+      positionCount += positions.length;
+      lastPosition = Math.max(lastPosition, positions.at(-1) ?? 0);
+    }
+    coverage += (weights[index] ?? 0) * maxStrength;
+  });
+  if (positionCount === 0) return 0;
+  const proximity = variantsByClause.length > 1 ? 1 + ADJACENCY_BONUS + COMPACTNESS_BONUS : 1;
+  const kindWeight = MAX_KIND_WEIGHTS.get(getPositionKind(lastPosition)) ?? Infinity;
+  return computeSourceScore(coverage * proximity * kindWeight, positionCount);
+}
+
+/** The ID breaks ties so that consecutive pages of one search agree. */
+function isRankedBefore(first: RankedSource, second: RankedSource): boolean {
+  return first.score === second.score
+    ? first.sourceId < second.sourceId
+    : first.score > second.score;
+}
+
+/**
+ * The best `limit` sources by their best match, then by their number of matches, so a source that
+ * repeats common words does not outrank one that has the query. Partial matches are sought only
+ * when none is complete. `kind` restricts the matches to one kind of entry.
  */
 export function rankSources(
   candidates: Candidate[],
   sourceCount: number,
   kind: EntryKind | null,
+  limit: number,
 ): { sources: RankedSource[]; isPartial: boolean } {
-  const variantsBySource = candidates.map(findVariants);
-  const weights = weighClauses(variantsBySource, sourceCount);
+  const weights = weighClauses(candidates, sourceCount);
 
   function findSources(maxMissingWeight: number): RankedSource[] {
     const sources: RankedSource[] = [];
-    candidates.forEach((candidate, index) => {
-      const getMatches = (): Match[] =>
-        findMatches(
-          locateClauses(candidate, variantsBySource[index] ?? [], weights),
-          kind,
-          maxMissingWeight,
-        );
-      const matches = getMatches();
-      if (matches.length === 0) return;
+    for (const candidate of candidates) {
+      // Decoded one source at a time, since retaining all positions costs more in garbage collection.
+      const variantsByClause = findVariants(candidate);
+      const minScore = sources[limit - 1]?.score ?? 0;
+      if (computeMaxScore(variantsByClause, weights) < minScore) continue;
+      const clauses = locateClauses(candidate, variantsByClause, weights);
+      const matches = findMatches(clauses, kind, maxMissingWeight);
+      if (matches.length === 0) continue;
       const bestScore = matches.reduce((best, { score }) => Math.max(best, score), 0);
-      const score = bestScore * (1 + MATCH_COUNT_BONUS * Math.log(matches.length));
-      sources.push({ sourceId: candidate.sourceId, score, getMatches });
-    });
-    // The ID breaks ties so that consecutive pages of one search agree.
-    return sources.sort(
-      (first, second) => second.score - first.score || (first.sourceId < second.sourceId ? -1 : 1),
-    );
+      const score = computeSourceScore(bestScore, matches.length);
+      const source = { sourceId: candidate.sourceId, score, matches };
+      const nextIndex = sources.findIndex((other) => isRankedBefore(source, other));
+      sources.splice(nextIndex === -1 ? sources.length : nextIndex, 0, source);
+      if (sources.length > limit) sources.pop();
+    }
+    return sources;
   }
 
   const completeSources = findSources(0);
-  if (completeSources.length > 0) return { sources: completeSources, isPartial: false };
+  // A query of one clause has no partial matches.
+  if (completeSources.length > 0 || weights.length === 1)
+    return { sources: completeSources, isPartial: false };
   const partialSources = findSources(MAX_MISSING_WEIGHT);
   return { sources: partialSources, isPartial: partialSources.length > 0 };
 }

@@ -59,6 +59,12 @@ describe('createDocumentSearch', () => {
     ]);
   });
 
+  it('finds every form of a phrase whose rarest word is its last', () => {
+    const texts = ['Of the cats of the town.', FILLER, 'Of the cat.', FILLER, 'Of the cats.'];
+    const { results } = searchDocuments('"of the cat', [createDocument('a', texts)]);
+    expect(results[0].hits.map(({ startMs }) => startMs)).toEqual([0, 2000, 4000]);
+  });
+
   it('leaves out a source whose query words are far apart', () => {
     const documents = [
       createDocument('far', ['Blue.', FILLER, 'Light.']),
@@ -96,6 +102,36 @@ describe('createDocumentSearch', () => {
       'slide',
     );
     expect(results[0].hits).toMatchObject([{ kind: 'slide', startMs: 5000, thumbnailKey: 'key' }]);
+  });
+
+  describe('with more matching sources than results', () => {
+    const createDocuments = (texts) =>
+      Array.from({ length: 40 }, (_, index) => createDocument(`source${index}`, texts));
+
+    it('ranks a late title match above sources with more occurrences', () => {
+      const titled = createDocument('titled', ['Hello.'], { title: 'Light' });
+      const documents = [...createDocuments(['Light, light and light.']), titled];
+      expect(getSourceIds(searchDocuments('light', documents))[0]).toBe('titled');
+    });
+
+    it('ranks a late source with more occurrences first', () => {
+      const repeating = createDocument('twice', ['Light and light.']);
+      const documents = [...createDocuments(['Light.']), repeating];
+      expect(getSourceIds(searchDocuments('light', documents))[0]).toBe('twice');
+    });
+
+    it('ranks a late source with adjacent words above those with nearby words', () => {
+      const exact = createDocument('with phrase', ['Blue light.']);
+      const documents = [...createDocuments(['Light is blue.']), exact];
+      expect(getSourceIds(searchDocuments('blue light', documents))[0]).toBe('with phrase');
+    });
+
+    it('returns the same tied sources in any input order', () => {
+      const documents = createDocuments(['Light.']);
+      expect(searchDocuments('light', [...documents].reverse())).toEqual(
+        searchDocuments('light', documents),
+      );
+    });
   });
 
   it('shows a key point that repeats a sentence once', () => {

@@ -1,6 +1,6 @@
 import type { SpokenLanguage } from '../languages';
 import type { EntryKind, SearchDocument } from './document';
-import type { Candidate } from './occurrences';
+import { createQueryMatcher, type Candidate } from './occurrences';
 import { locateWords, type LocatedDocument } from './positions';
 import { createClauseMatchers, getWordPrefixes, parseQuery } from './query';
 import { rankSources } from './ranker';
@@ -38,15 +38,22 @@ export function createDocumentSearch(
         const foldedText = foldText(text);
         return prefixes.some((prefix) => foldedText.includes(prefix));
       });
-      if (wordPositions.size === 0) return;
-      candidates.push({ sourceId: document.sourceId, clauses: requiredClauses, wordPositions });
+      const matchQuery = createQueryMatcher(requiredClauses);
+      const words = [...wordPositions].flatMap(([word, positions]) => {
+        const strengths = matchQuery(word);
+        return strengths
+          ? { strengths, estimatedCount: positions.length, getPositions: () => positions }
+          : [];
+      });
+      if (words.length === 0) return;
+      candidates.push({ sourceId: document.sourceId, clauses: requiredClauses, words });
       documents.set(document.sourceId, document);
     },
     getResults() {
-      const { sources, isPartial } = rankSources(candidates, sourceCount, kind);
-      const results = sources.slice(0, MAX_RESULT_COUNT).flatMap(({ sourceId, getMatches }) => {
+      const { sources, isPartial } = rankSources(candidates, sourceCount, kind, MAX_RESULT_COUNT);
+      const results = sources.flatMap(({ sourceId, matches }) => {
         const document = documents.get(sourceId);
-        return (document && buildSearchResult(document, getMatches(), clauses)) ?? [];
+        return (document && buildSearchResult(document, matches, clauses)) ?? [];
       });
       return { results, isPartial, nextOffset: null };
     },

@@ -1,5 +1,9 @@
 import type { SpokenLanguage } from '@cuebook/core/languages';
-import type { Candidate } from '@cuebook/core/search/occurrences';
+import {
+  createQueryMatcher,
+  type Candidate,
+  type QueryMatcher,
+} from '@cuebook/core/search/occurrences';
 import {
   createClauseMatchers,
   getWordPrefixes,
@@ -7,21 +11,20 @@ import {
   type ClauseMatcher,
 } from '@cuebook/core/search/query';
 import type { LibraryIndex } from './indexReader';
-import { createWordPattern, decodeHeader, decodePositions, getQueryShards } from './postings';
+import { createWordPattern, decodeHeader, decodeWords, getQueryShards } from './postings';
 
 interface LanguageMatchers {
   clauses: ClauseMatcher[];
-  isQueryWord(word: string): boolean;
+  matchQuery: QueryMatcher;
 }
 
 function createLanguageMatchers(query: Clause[], languageList: string): LanguageMatchers {
   const languages = languageList.split(',') as SpokenLanguage[];
   const clauses = createClauseMatchers(query, languages).filter((clause) => clause.isRequired);
-  const wordMatchers = clauses.flatMap((clause) => clause.wordMatchers);
-  return { clauses, isQueryWord: (word) => wordMatchers.some((matchWord) => matchWord(word) > 0) };
+  return { clauses, matchQuery: createQueryMatcher(clauses) };
 }
 
-/** The sources that have a word of a required clause, with the positions of those words. */
+/** The sources that have a word of a required clause, with those words. */
 export async function findCandidates(index: LibraryIndex, query: Clause[]): Promise<Candidate[]> {
   const requiredClauses = query.filter((clause) => clause.isRequired);
   const shardIndexes = requiredClauses.flatMap((clause) => clause.words).flatMap(getQueryShards);
@@ -34,20 +37,16 @@ export async function findCandidates(index: LibraryIndex, query: Clause[]): Prom
   for (const { postings } of shards) {
     for (const posting of postings) {
       const { sourceId, languageList } = decodeHeader(posting);
-      const matchers =
-        matchersByLanguages.get(languageList) ?? createLanguageMatchers(query, languageList);
-      matchersByLanguages.set(languageList, matchers);
-      for (let item = wordPattern.exec(posting); item; item = wordPattern.exec(posting)) {
-        const [, word = '', deltas = ''] = item;
-        if (!matchers.isQueryWord(word)) continue;
-        const candidate = candidates.get(sourceId) ?? {
-          sourceId,
-          clauses: matchers.clauses,
-          wordPositions: new Map(),
-        };
-        candidates.set(sourceId, candidate);
-        candidate.wordPositions.set(word, decodePositions(deltas));
+      let matchers = matchersByLanguages.get(languageList);
+      if (!matchers) {
+        matchers = createLanguageMatchers(query, languageList);
+        matchersByLanguages.set(languageList, matchers);
       }
+      const words = decodeWords(posting, wordPattern, matchers.matchQuery);
+      if (words.length === 0) continue;
+      const candidate = candidates.get(sourceId);
+      if (candidate) candidate.words.push(...words);
+      else candidates.set(sourceId, { sourceId, clauses: matchers.clauses, words });
     }
   }
   return [...candidates.values()];

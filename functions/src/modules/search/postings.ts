@@ -1,4 +1,5 @@
 import type { SpokenLanguage } from '@cuebook/core/languages';
+import type { QueryMatcher, SourceWord } from '@cuebook/core/search/occurrences';
 import type { WordPositions } from '@cuebook/core/search/positions';
 import { MIN_PREFIX_LENGTH, type QueryWord } from '@cuebook/core/search/query';
 import { stemWord } from '@cuebook/core/search/stemming';
@@ -77,9 +78,9 @@ export function decodeHeader(posting: string): { sourceId: string; languageList:
   };
 }
 
-/** Matches a word with one of `prefixes`, which are folded words, and its encoded positions. */
+/** Matches a word with one of `prefixes`, which are folded words, up to its encoded positions. */
 export function createWordPattern(prefixes: string[]): RegExp {
-  return new RegExp(` ((?:${prefixes.join('|')})[^ :]*):([^ ]+)`, 'g');
+  return new RegExp(` ((?:${prefixes.join('|')})[^ :]*):`, 'g');
 }
 
 const COMMA_CODE = ','.charCodeAt(0);
@@ -87,12 +88,12 @@ const ZERO_CODE = '0'.charCodeAt(0);
 const LETTER_A_CODE = 'a'.charCodeAt(0);
 
 /** Reads character codes, since `split` and `parseInt` took most of the time of a search. */
-export function decodePositions(deltas: string): number[] {
+function decodePositions(posting: string, start: number, end: number): number[] {
   const positions: number[] = [];
   let position = 0;
   let delta = 0;
-  for (let index = 0; index < deltas.length; index += 1) {
-    const code = deltas.charCodeAt(index);
+  for (let index = start; index < end; index += 1) {
+    const code = posting.charCodeAt(index);
     if (code === COMMA_CODE) {
       positions.push((position += delta));
       delta = 0;
@@ -104,4 +105,32 @@ export function decodePositions(deltas: string): number[] {
   }
   positions.push(position + delta);
   return positions;
+}
+
+/** A delta of two digits and its comma. */
+const TYPICAL_DELTA_LENGTH = 3;
+
+/** The words of `posting` that `wordPattern`, from `createWordPattern`, and `matchQuery` accept. */
+export function decodeWords(
+  posting: string,
+  wordPattern: RegExp,
+  matchQuery: QueryMatcher,
+): SourceWord[] {
+  const words: SourceWord[] = [];
+  for (let item = wordPattern.exec(posting); item; item = wordPattern.exec(posting)) {
+    const strengths = matchQuery(item[1] ?? '');
+    if (!strengths) continue;
+    const start = wordPattern.lastIndex;
+    const spaceIndex = posting.indexOf(' ', start);
+    const end = spaceIndex === -1 ? posting.length : spaceIndex;
+    wordPattern.lastIndex = end;
+    words.push({
+      strengths,
+      estimatedCount: (end - start) / TYPICAL_DELTA_LENGTH,
+      getPositions() {
+        return decodePositions(posting, start, end);
+      },
+    });
+  }
+  return words;
 }

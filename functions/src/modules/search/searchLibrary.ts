@@ -30,7 +30,7 @@ function skipFrequentWords(clauses: Clause[]): Clause[] {
   ];
 }
 
-/** Ranks all sources from the index alone, then reads the text of one page of them. */
+/** Ranks the sources from the index alone, then reads the text of one page of them. */
 export async function searchLibrary(
   context: ServerContext,
   { userId }: Caller,
@@ -38,14 +38,16 @@ export async function searchLibrary(
 ): Promise<SearchPage> {
   const index = await openLibraryIndex(context, userId);
   const clauses = parseQuery(query, index.languages);
+  const nextOffset = offset + PAGE_SIZE;
+  // One source past the page shows whether a next page exists.
   const { sources, isPartial } = rankSources(
     await findCandidates(index, skipFrequentWords(clauses)),
     index.sourceCount,
     kind,
+    nextOffset + 1,
   );
-  const nextOffset = offset + PAGE_SIZE;
   const matchesBySource = new Map(
-    sources.slice(offset, nextOffset).map(({ sourceId, getMatches }) => [sourceId, getMatches()]),
+    sources.slice(offset, nextOffset).map(({ sourceId, matches }) => [sourceId, matches]),
   );
   const documents = await index.readDocuments([...matchesBySource.keys()]);
   return {
