@@ -125,7 +125,14 @@ export const SourceRow = memo(function SourceRow({
         </Pressable>
         {source.status === 'failed' && !isSelecting && <RetryButton source={source} />}
       </View>
-      {!isLast && <View className={clsx('h-px bg-border', isSelecting ? 'ml-[116px]' : 'ml-20')} />}
+      {!isLast && (
+        <View
+          className={clsx(
+            'absolute bottom-0 right-0 h-px bg-border',
+            isSelecting ? 'left-[116px]' : 'left-20',
+          )}
+        />
+      )}
     </View>
   );
 });
