@@ -7,7 +7,7 @@ import { withTemporaryStack } from '../stack/withStack';
 const pathFilters = process.argv.slice(2);
 const filterArguments = pathFilters.length > 0 ? ['--passWithNoTests', ...pathFilters] : [];
 
-const hasFailed = await withTemporaryStack(async (addresses) => {
+await withTemporaryStack(async (addresses) => {
   const run = execa({
     cwd: ROOT_DIRECTORY,
     preferLocal: true,
@@ -17,6 +17,5 @@ const hasFailed = await withTemporaryStack(async (addresses) => {
   });
   const vitest = await run('vitest', ['run', '--maxWorkers=100%', ...filterArguments]);
   const jest = await run('jest', ['--verbose', '--silent', '--maxWorkers=2', ...filterArguments]);
-  return vitest.failed || jest.failed;
+  if (vitest.failed || jest.failed) throw new Error('Tests failed');
 });
-process.exitCode = hasFailed ? 1 : 0;

@@ -16,5 +16,7 @@ export const cuebook = createFunctions({
     ),
   // The emulator starts one process for each concurrent task.
   maxConcurrentTasks: 2,
+  // Unlike Cloud Tasks, the emulator keeps a task's slot occupied during its backoff.
+  taskBackoffSeconds: 1,
   corsOrigins: [/^http:\/\//],
 });

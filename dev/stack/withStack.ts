@@ -32,7 +32,10 @@ async function withStackDirectory<Result>(
   const directory = await mkdtemp(join(OUTPUT_DIRECTORY, 'temporary-'));
   // Exiting, unlike termination by the signal, runs the handler that stops the emulators.
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1));
-  const result = await task(directory);
+  const result = await task(directory).catch((error: unknown) => {
+    console.error(`The emulators' log is kept in ${directory}`);
+    throw error;
+  });
   await rm(directory, { recursive: true });
   return result;
 }

@@ -23,6 +23,8 @@ interface FunctionsOptions {
   secrets?: GlobalOptions['secrets'];
   /** Lowers every task queue's limit of concurrent tasks. */
   maxConcurrentTasks?: number;
+  /** The delay before a task's first retry; it doubles with each further one. */
+  taskBackoffSeconds?: number;
   /** Origins that may call the API from a browser. The phone app needs none. */
   corsOrigins?: RegExp[];
 }
@@ -33,6 +35,7 @@ export function createFunctions({
   createDependencies,
   secrets = [],
   maxConcurrentTasks = Infinity,
+  taskBackoffSeconds = 20,
   corsOrigins,
 }: FunctionsOptions): Record<string, unknown> {
   let context: ServerContext | undefined;
@@ -70,7 +73,7 @@ export function createFunctions({
         memory: task.memory,
         timeoutSeconds: task.timeoutSeconds,
         concurrency: task.instanceConcurrency,
-        retryConfig: { maxAttempts: task.maxAttempts, minBackoffSeconds: 20 },
+        retryConfig: { maxAttempts: task.maxAttempts, minBackoffSeconds: taskBackoffSeconds },
         rateLimits: {
           maxConcurrentDispatches: Math.min(task.maxConcurrentDispatches, maxConcurrentTasks),
         },
