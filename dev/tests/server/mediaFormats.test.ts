@@ -155,6 +155,7 @@ test.each([
   ['a text file', async () => Buffer.from('Meeting notes\n'.repeat(100))],
   ['an image', () => generateMedia('photo.jpg', 0.5, PICTURE)],
   ['subtitles', async () => Buffer.from('WEBVTT\n\n00:00.000 --> 00:01.000\nHello\n')],
+  ['AAC headers without audio data', async () => Buffer.from('fff16c4000ffff'.repeat(125), 'hex')],
   [
     'an MP4 without its index',
     async () => (await generateMedia('cut.m4a', 5, MUSIC)).subarray(0, 9000),

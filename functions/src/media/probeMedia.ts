@@ -10,6 +10,7 @@ const streamSchema = z.object({
   codec_name: z.string().optional(),
   codec_tag_string: z.string().optional(),
   pix_fmt: z.string().optional(),
+  sample_rate: z.coerce.number().optional(),
   bit_rate: z.coerce.number().optional(),
   disposition: z.object({ default: z.number(), forced: z.number(), attached_pic: z.number() }),
   tags: z.object({ language: z.string().optional() }).optional(),
@@ -63,6 +64,11 @@ export async function probeMedia(programs: MediaPrograms, url: string): Promise<
   const video = selectStreams('video').find((stream) => !stream.disposition.attached_pic) ?? null;
   if (!audio && !video) {
     throw new CuebookError('unsupported_media', 'Input has no audio or video stream');
+  }
+  if (audio?.sample_rate === 0) {
+    throw new CuebookError('unsupported_media', `No frame of audio stream ${audio.index} decodes`, {
+      userMessage: "This file's audio is damaged.",
+    });
   }
   const [container = ''] = format.format_name.split(',');
   // Measuring reads the whole file, so the header is trusted where files are large and it is exact.
