@@ -71,6 +71,8 @@ export async function startEmulators(options: EmulatorOptions): Promise<() => Pr
       cwd: directory,
       env: {
         ...LOOPBACK_ENVIRONMENT,
+        // The CLI fetches its message of the day from this origin at every start.
+        FIREBASE_REALTIME_URL: `http://localhost:${ports.auth}`,
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
         FIRESTORE_EMULATOR_HOST: undefined,
         FIREBASE_AUTH_EMULATOR_HOST: undefined,
