@@ -107,6 +107,8 @@ async function captureLoading({
   await preview.page.reload();
   await preview.page.getByRole('progressbar', { name: 'Loading' }).waitFor();
   await preview.capture('library-loading');
+  await preview.page.getByRole('tab', { name: 'Settings' }).click();
+  await preview.capture('settings-loading');
   await preview.navigate('/source/unknown');
   await preview.capture('source-loading');
 }
